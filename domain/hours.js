@@ -1,0 +1,26 @@
+import { addDays, MINUTES_IN_DAY, minutesOf, wallClock, weekdayOf } from "./time.js";
+
+// Minutes from the midnight before a period opens. Equal times mean 24 hours.
+export const periodSpan = ({ opens, closes }) => {
+    const from = minutesOf(opens);
+    const until = minutesOf(closes);
+    return { from, until: until > from ? until : until + MINUTES_IN_DAY };
+};
+
+// A closed date closes the periods that open on it, with their tails past midnight.
+export const periodsOpeningOn = ({ hours, closedDates = [] }, date) =>
+    closedDates.includes(date) ? [] : hours.filter(({ weekday }) => weekday === weekdayOf(date));
+
+// Opening is inclusive and closing exclusive.
+export const periodOpenAt = (schedule, instant, zone) => {
+    const { date, time } = wallClock(instant, zone);
+    const openedOn = (day, minute) =>
+        periodsOpeningOn(schedule, day).find((period) => {
+            const { from, until } = periodSpan(period);
+            return from <= minute && minute < until;
+        });
+    const minute = minutesOf(time);
+    return openedOn(date, minute) ?? openedOn(addDays(date, -1), minute + MINUTES_IN_DAY);
+};
+
+export const isOpenAt = (schedule, instant, zone) => Boolean(periodOpenAt(schedule, instant, zone));

@@ -1,0 +1,2 @@
+// The first is the default.
+export const LANGUAGES = ["en", "ja"];

@@ -1,0 +1,23 @@
+// Text lengths are in code points.
+export const LIMITS = {
+    displayName: 50,
+    passwordMin: 8,
+    passwordMax: 200,
+    restaurantName: 120,
+    address: 200,
+    keywords: 100,
+    note: 200,
+    reason: 200,
+    reportBodyMin: 100,
+    reportBodyMax: 3000,
+    reportPhotos: 10,
+    restaurantPhotos: 50,
+    party: 50,
+    page: 50,
+    slotsPerCall: 500,
+    daysAhead: 90,
+    upcomingBookings: 20,
+    jsonBytes: 256 * 1024,
+    photoBytes: 20 * 1024 * 1024,
+    photoPixels: 60_000_000,
+};

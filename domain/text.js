@@ -1,0 +1,9 @@
+export const countCharacters = (text) => [...text].length;
+
+// Full-width letters and digits become ASCII, spaces go, and every kind of dash becomes "-".
+// NFKC alone leaves ー, − and ‐ as they are.
+export const compactAscii = (text) =>
+    text
+        .normalize("NFKC")
+        .replace(/[\s\u200b-\u200f\u202a-\u202e]/g, "")
+        .replace(/[ー−‐-―]/g, "-");
