@@ -1,0 +1,41 @@
+import { join } from "node:path";
+import autoload from "@fastify/autoload";
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import { LIMITS } from "@soraseki/domain/limits.js";
+import Fastify from "fastify";
+import { createJobs } from "./jobs.js";
+import access from "./plugins/access.js";
+import endpoint from "./plugins/endpoint.js";
+import errors from "./plugins/errors.js";
+import language from "./plugins/language.js";
+import validation from "./plugins/validation.js";
+
+// Builds the API without listening or starting its jobs. `mail` and `sms` are optional senders.
+export const buildServer = ({
+    db,
+    photoFolder,
+    clock,
+    mail,
+    sms,
+    rateLimits = true,
+    logger = false,
+}) => {
+    const app = Fastify({ logger, bodyLimit: LIMITS.jsonBytes });
+
+    app.decorate("context", { db, photoFolder, clock, mail, sms, rateLimits, log: app.log });
+    app.decorate("jobs", createJobs(app.context));
+    app.addHook("onClose", () => app.jobs.stop());
+
+    // Callers prove who they are with a bearer token, never a cookie, so any origin may ask.
+    app.register(cors, { methods: ["GET", "POST", "PUT", "PATCH", "DELETE"], maxAge: 7200 });
+    app.register(helmet, { crossOriginResourcePolicy: { policy: "cross-origin" } });
+    for (const plugin of [language, errors, validation, access, endpoint]) app.register(plugin);
+
+    app.register(autoload, {
+        dir: join(import.meta.dirname, "features"),
+        dirNameRoutePrefix: false,
+        matchFilter: /\/(routes|jobs)\.js$/,
+    });
+    return app;
+};

@@ -1,0 +1,29 @@
+import { existsSync } from "node:fs";
+import { readConfig } from "../config.js";
+import { dataPaths, openDataFolder } from "../dataFolder.js";
+import { systemClock } from "../services/clock.js";
+
+// An operator needs the reason for a failure, not a stack trace.
+export const runCommand = async (command) => {
+    try {
+        await command(readConfig(process.env));
+    } catch (error) {
+        console.error(error.message);
+        process.exit(1);
+    }
+};
+
+// A command with one argument, on the data of a server that may be running.
+export const runOnData = (usage, command) =>
+    runCommand(async ({ DATA_DIR }) => {
+        const [argument, ...extra] = process.argv.slice(2);
+        if (!argument || extra.length > 0) throw new Error(`Usage: ${usage}`);
+        if (!existsSync(dataPaths(DATA_DIR).databaseFile)) {
+            throw new Error(
+                `There is no database in ${DATA_DIR}. Set DATA_DIR to the server's folder.`,
+            );
+        }
+        const context = { ...openDataFolder(DATA_DIR), clock: systemClock };
+        console.log(await command(context, argument));
+        context.db.close();
+    });

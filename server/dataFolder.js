@@ -1,0 +1,14 @@
+import { mkdirSync } from "node:fs";
+import { resolve } from "node:path";
+import { openDatabase } from "./db/open.js";
+
+export const dataPaths = (folder) => ({
+    databaseFile: resolve(folder, "soraseki.db"),
+    photoFolder: resolve(folder, "photos"),
+});
+
+export const openDataFolder = (folder) => {
+    const { databaseFile, photoFolder } = dataPaths(folder);
+    mkdirSync(photoFolder, { recursive: true, mode: 0o700 });
+    return { db: openDatabase(databaseFile), photoFolder };
+};

@@ -1,0 +1,12 @@
+import Database from "better-sqlite3";
+import { migrate } from "./migrate.js";
+
+export const openDatabase = (file) => {
+    const db = new Database(file);
+    db.pragma("journal_mode = WAL");
+    // With WAL it opens as NORMAL, which can lose an acknowledged booking in a power cut.
+    db.pragma("synchronous = FULL");
+    db.pragma("foreign_keys = ON");
+    migrate(db);
+    return db;
+};

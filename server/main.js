@@ -1,0 +1,30 @@
+import closeWithGrace from "close-with-grace";
+import { buildServer } from "./app.js";
+import { runCommand } from "./commands/runCommand.js";
+import { openDataFolder } from "./dataFolder.js";
+import { holdsDemoData } from "./db/marks.js";
+import { systemClock } from "./services/clock.js";
+
+await runCommand(async (config) => {
+    const { db, photoFolder } = openDataFolder(config.DATA_DIR);
+    if (holdsDemoData(db)) {
+        throw new Error(
+            `${config.DATA_DIR} holds demo data and test logins. Use another DATA_DIR.`,
+        );
+    }
+
+    const app = buildServer({
+        db,
+        photoFolder,
+        clock: systemClock,
+        logger: { level: config.LOG_LEVEL },
+    });
+    await app.listen({ host: config.HOST, port: config.PORT });
+    app.jobs.start();
+
+    closeWithGrace({ logger: app.log }, async ({ err }) => {
+        if (err) app.log.error({ err });
+        await app.close();
+        db.close();
+    });
+});

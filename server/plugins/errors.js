@@ -1,0 +1,51 @@
+import { LIMITS } from "@soraseki/domain/limits.js";
+import { explainIssue } from "@soraseki/domain/schemas/issues.js";
+import fastifyPlugin from "fastify-plugin";
+import { ZodError } from "zod";
+import { notFound, Refusal, refusal } from "../http/refusal.js";
+
+const bodyTooLarge = refusal(413, "bodyTooLarge", {
+    en: `A request can be at most ${LIMITS.jsonBytes / 1024} KB.`,
+    ja: `送信できるデータは${LIMITS.jsonBytes / 1024}KBまでです。`,
+});
+
+const serverError = refusal(500, "serverError", {
+    en: "Something went wrong on our side. Please try again.",
+    ja: "サーバーでエラーが発生しました。もう一度お試しください。",
+});
+
+const asRefusal = (error) => {
+    if (error instanceof Refusal) return error;
+    if (error.code === "FST_ERR_CTP_BODY_TOO_LARGE") return bodyTooLarge();
+    if (error.statusCode < 500) {
+        return new Refusal(error.statusCode, "badRequest", {
+            en: error.message,
+            ja: `リクエストを読み取れませんでした（${error.message}）`,
+        });
+    }
+    return serverError();
+};
+
+const describeInvalidInput = ({ issues, validationContext }, language) => {
+    const fields = {};
+    for (const issue of issues.slice(0, 20)) {
+        fields[issue.path.join(".") || validationContext] ??= explainIssue(issue, language);
+    }
+    const sentences = Object.entries(fields).map(([name, problem]) => `${name}: ${problem}`);
+    return { code: "invalidInput", message: sentences.join("; "), fields };
+};
+
+export default fastifyPlugin(async (app) => {
+    app.setErrorHandler((error, request, reply) => {
+        if (error instanceof ZodError) {
+            return reply.code(400).send(describeInvalidInput(error, request.language));
+        }
+        const { status, code, wording } = asRefusal(error);
+        if (status >= 500) request.log.error({ err: error });
+        return reply.code(status).send({ code, message: wording[request.language] });
+    });
+
+    app.setNotFoundHandler(() => {
+        throw notFound();
+    });
+});
