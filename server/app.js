@@ -9,6 +9,7 @@ import access from "./plugins/access.js";
 import endpoint from "./plugins/endpoint.js";
 import errors from "./plugins/errors.js";
 import language from "./plugins/language.js";
+import serverTime from "./plugins/serverTime.js";
 import validation from "./plugins/validation.js";
 
 // Builds the API without listening or starting its jobs. `mail` and `sms` are optional senders.
@@ -28,9 +29,14 @@ export const buildServer = ({
     app.addHook("onClose", () => app.jobs.stop());
 
     // Callers prove who they are with a bearer token, never a cookie, so any origin may ask.
-    app.register(cors, { methods: ["GET", "POST", "PUT", "PATCH", "DELETE"], maxAge: 7200 });
+    app.register(cors, {
+        methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
+        exposedHeaders: ["date"],
+        maxAge: 7200,
+    });
     app.register(helmet, { crossOriginResourcePolicy: { policy: "cross-origin" } });
-    for (const plugin of [language, errors, validation, access, endpoint]) app.register(plugin);
+    for (const plugin of [serverTime, language, errors, validation, access, endpoint])
+        app.register(plugin);
 
     app.register(autoload, {
         dir: join(import.meta.dirname, "features"),

@@ -1,8 +1,8 @@
-import closeWithGrace from "close-with-grace";
 import { buildServer } from "./app.js";
 import { runCommand } from "./commands/runCommand.js";
 import { openDataFolder } from "./dataFolder.js";
 import { holdsDemoData } from "./db/marks.js";
+import { serve } from "./serve.js";
 import { systemClock } from "./services/clock.js";
 
 await runCommand(async (config) => {
@@ -19,12 +19,6 @@ await runCommand(async (config) => {
         clock: systemClock,
         logger: { level: config.LOG_LEVEL },
     });
-    await app.listen({ host: config.HOST, port: config.PORT });
+    await serve(app, { host: config.HOST, port: config.PORT });
     app.jobs.start();
-
-    closeWithGrace({ logger: app.log }, async ({ err }) => {
-        if (err) app.log.error({ err });
-        await app.close();
-        db.close();
-    });
 });
