@@ -1,4 +1,5 @@
 import Database from "better-sqlite3";
+import { addIndexFunctions } from "../features/search/indexFunctions.js";
 import { migrate } from "./migrate.js";
 
 export const openDatabase = (file) => {
@@ -7,6 +8,7 @@ export const openDatabase = (file) => {
     // With WAL it opens as NORMAL, which can lose an acknowledged booking in a power cut.
     db.pragma("synchronous = FULL");
     db.pragma("foreign_keys = ON");
+    addIndexFunctions(db);
     migrate(db);
     return db;
 };

@@ -1,0 +1,91 @@
+import { z } from "zod";
+import { BUDGET_BANDS } from "../budget.js";
+import { GENRE_SLUGS } from "../genres.js";
+import { LIMITS } from "../limits.js";
+import { SORTS, WIDEST_RADIUS } from "../search.js";
+import { compactAscii } from "../text.js";
+import { wallClock } from "../time.js";
+import { dateOrToday, decimal, line, partySize, readWith, timeOfDay } from "./fields.js";
+import { saying } from "./issues.js";
+
+const spelledAs = (choices, typed) => {
+    const plain = compactAscii(typed).toLowerCase();
+    return choices.find((choice) => choice.toLowerCase() === plain);
+};
+
+const oneOf = (choices) =>
+    z.preprocess((typed) => spelledAs(choices, String(typed)) ?? typed, z.enum(choices));
+
+const commaList = (readItem, complaint) =>
+    readWith((typed) => {
+        const items = compactAscii(typed).split(/[,、]/).filter(Boolean).map(readItem);
+        return items.includes(undefined) ? undefined : [...new Set(items)];
+    }, complaint);
+
+const toggle = oneOf(["true", "false", "1", "0"]).pipe(z.stringbool());
+
+const genres = commaList(
+    (typed) => spelledAs(GENRE_SLUGS, typed),
+    saying(
+        "Unknown genre. Use slugs from GET /genres, with commas between them",
+        "不明なジャンルです。GET /genresのslugをカンマ区切りで指定してください",
+    ),
+);
+
+const ids = commaList(
+    (typed) => (/^\d{1,15}$/.test(typed) ? Number(typed) : undefined),
+    saying(
+        "Use restaurant ids, with commas between them",
+        "店舗IDをカンマ区切りで指定してください",
+    ),
+).pipe(z.array(z.number()).max(LIMITS.page));
+
+const readZone = (typed) => {
+    try {
+        wallClock(0, typed.trim());
+        return typed.trim();
+    } catch {
+        return undefined;
+    }
+};
+
+const timeZone = readWith(
+    readZone,
+    saying(
+        "Enter an IANA time zone, such as Asia/Tokyo",
+        "IANAのタイムゾーン名を指定してください（例: Asia/Tokyo）",
+    ),
+);
+
+const latitude = decimal(-90, 90);
+const longitude = decimal(-180, 180);
+
+export const searchSort = oneOf(SORTS);
+
+export const viewpointSchema = z.object({ lat: latitude, lng: longitude, tz: timeZone }).partial();
+
+// With `west` greater than `east`, the area crosses the date line.
+export const boundsSchema = z.object({
+    north: latitude,
+    south: latitude,
+    east: longitude,
+    west: longitude,
+});
+
+export const searchFiltersSchema = viewpointSchema
+    .extend({
+        ...boundsSchema.shape,
+        radius: decimal(0, WIDEST_RADIUS),
+        q: line({ min: 0, max: LIMITS.keywords }),
+        genres,
+        budget: oneOf(BUDGET_BANDS),
+        date: dateOrToday,
+        time: timeOfDay,
+        party: partySize,
+        onlineBooking: toggle,
+        instant: toggle,
+        openNow: toggle,
+        trending: toggle,
+        ids,
+    })
+    .partial();

@@ -1,0 +1,71 @@
+// The one WHERE clause behind lists, counts, suggestions and the map. It calls the entry `e`.
+import { EARTH_RADIUS_METERS, radians } from "@soraseki/domain/geo.js";
+import { MINUTE, wallClock } from "@soraseki/domain/time.js";
+import { allOf, anyOf } from "./composeSql.js";
+import { isOpenSql } from "./hoursSql.js";
+import { genreBitsOf } from "./traits.js";
+
+export const HALF_WAY_ROUND = Math.PI * EARTH_RADIUS_METERS;
+
+// Distances are compared as the square of the chord through a unit sphere.
+const chordOf = (meters) => (2 * Math.sin(meters / EARTH_RADIUS_METERS / 2)) ** 2;
+
+export const metersOf = (chord) => 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(chord) / 2);
+
+export const chordSql = (bind, origin) => {
+    const [lat, lng] = [radians(origin.lat), radians(origin.lng)];
+    const gaps = [
+        `(e.x - ${bind(Math.cos(lat) * Math.cos(lng))})`,
+        `(e.y - ${bind(Math.cos(lat) * Math.sin(lng))})`,
+        `(e.z - ${bind(Math.sin(lat))})`,
+    ];
+    return gaps.map((gap) => `${gap} * ${gap}`).join(" + ");
+};
+
+const inBoundsSql = (bind, { north, south, east, west }) => `
+    e.lat BETWEEN ${bind(south)} AND ${bind(north)}
+    AND (e.lng >= ${bind(west)} ${west <= east ? "AND" : "OR"} e.lng <= ${bind(east)})`;
+
+const hasGenreSql = (bind, genres) =>
+    genres.length > 0 && `e.genreBits & ${bind(genreBitsOf(genres))}`;
+
+const hasWordSql = (bind, { text, genres, column }) =>
+    anyOf([hasGenreSql(bind, genres), `instr(e.${column}, ${bind(text)})`]);
+
+// The entry's slots that the party can book in one window, for a FROM clause.
+export const bookableSlotsSql = (bind, { day, earliest, latest }, party) => `
+    slots INDEXED BY slotsWithSeats
+    WHERE (unixepoch(day) << 16) + restaurantId = (unixepoch(${bind(day)}) << 16) + e.id
+        AND start BETWEEN ${bind(BigInt(earliest))} AND ${bind(BigInt(latest))}
+        AND onSale AND seatsLeft > 0 AND seatsLeft >= ${bind(BigInt(party))}`;
+
+const suitsVisitSql = (bind, { party, slotWindows, phoneWindows }) => {
+    const hasSlot = slotWindows.map(
+        (window) => `EXISTS (SELECT 1 FROM ${bookableSlotsSql(bind, window, party)})`,
+    );
+    const isOpen = phoneWindows.map(({ earliest, latest }) => {
+        const minutes = Math.floor(latest / MINUTE) - Math.floor(earliest / MINUTE);
+        return isOpenSql(bind, wallClock(earliest), minutes);
+    });
+    return `CASE WHEN e.onlineBooking THEN ${anyOf(hasSlot)} WHEN ${anyOf(isOpen)} THEN true END`;
+};
+
+// SQLite tests these in order, so the cheap ones come first.
+export const filterSql = (bind, criteria) => {
+    const { origin, meters, bounds, ids, bands, visit } = criteria;
+    return allOf([
+        hasGenreSql(bind, criteria.genres),
+        bands && `e.band BETWEEN ${bind(BigInt(bands[0]))} AND ${bind(BigInt(bands.at(-1)))}`,
+        criteria.onlineBooking && "e.onlineBooking",
+        criteria.instant && "e.instantBooking",
+        criteria.trending && "e.trending",
+        meters < HALF_WAY_ROUND && `${chordSql(bind, origin)} <= ${bind(chordOf(meters))}`,
+        bounds && inBoundsSql(bind, bounds),
+        ids && `e.id IN (SELECT value FROM json_each(${bind(JSON.stringify(ids))}))`,
+        ...criteria.words.map((word) => hasWordSql(bind, word)),
+        criteria.openNow && isOpenSql(bind, criteria.localTime),
+        visit && suitsVisitSql(bind, visit),
+    ]);
+};
+
+export const filtersNothing = (criteria) => filterSql(String, criteria) === allOf([]);

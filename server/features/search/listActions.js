@@ -1,0 +1,55 @@
+import { SORTS, TOTAL_CAP } from "@soraseki/domain/search.js";
+import { keywordsOf, searchableText } from "@soraseki/domain/searchText.js";
+import { cardsOf } from "./cards.js";
+import { criteriaOf } from "./criteria.js";
+import * as sql from "./listSql.js";
+import { rankedPage } from "./ranking.js";
+import { sourceFor } from "./sourceSql.js";
+
+const CARDS_IN_CAROUSEL = 10;
+const RESTAURANTS_SUGGESTED = 5;
+
+const idsOf = (keys) => keys.map(({ tie }) => Math.abs(tie));
+
+export const totalOf = (count) => ({
+    total: Math.min(count, TOTAL_CAP),
+    totalIsCapped: count > TOTAL_CAP,
+});
+
+export const listRestaurants = (db, query, now) => {
+    const { sort, limit, cursor } = query;
+    const criteria = criteriaOf(query, now);
+    const page = {
+        byBand: sort === "budget",
+        byDistance: sort !== "newest" && Boolean(criteria.origin),
+        after: cursor && { band: cursor[1], rank: cursor[2], tie: cursor[3] },
+        rows: limit + 1,
+    };
+    const [{ count }, ...sorted] = sql.countAndPage(db, sourceFor(db, criteria), criteria, page);
+    const keys = count > TOTAL_CAP ? rankedPage(db, criteria, page) : sorted;
+    const last = keys.length > limit && keys[limit - 1];
+    return {
+        items: cardsOf(db, idsOf(keys.slice(0, limit)), criteria),
+        ...totalOf(count),
+        nextCursor: last ? [SORTS.indexOf(sort), last.band, last.rank, last.tie].join("_") : null,
+    };
+};
+
+export const showHome = (db, viewpoint, now) => {
+    const criteria = criteriaOf(viewpoint, now);
+    const trending = { ...viewpoint, trending: true, limit: CARDS_IN_CAROUSEL };
+    return {
+        trending: listRestaurants(db, trending, now).items,
+        newest: cardsOf(db, idsOf(sql.newest(db, criteria, { rows: CARDS_IN_CAROUSEL })), criteria),
+    };
+};
+
+// The first word must be in a name; the others may say where or what it is.
+export const suggestRestaurants = (db, query, now) => {
+    if (keywordsOf(query.q).length === 0) return [];
+    const criteria = criteriaOf(query, now);
+    const words = criteria.words.with(0, { ...criteria.words[0], genres: [], column: "names" });
+    const best = { text: searchableText([query.q]), rows: RESTAURANTS_SUGGESTED };
+    const ids = sql.bestNamed(db, { ...criteria, words }, best).map(({ id }) => id);
+    return cardsOf(db, ids, criteria);
+};

@@ -1,0 +1,22 @@
+import { availableParallelism } from "node:os";
+import { Piscina } from "piscina";
+
+const MOST_THREADS = 4;
+
+// Searches run on threads of their own, so that no booking waits behind one. A core is left for
+// the main thread, and no thread starts before the first search.
+export const createSearchPool = ({ db, clock }) => {
+    const pool = new Piscina({
+        filename: new URL("worker.js", import.meta.url).href,
+        workerData: { databaseFile: db.name },
+        minThreads: 0,
+        maxThreads: Math.min(Math.max(availableParallelism() - 1, 1), MOST_THREADS),
+        idleTimeout: Infinity,
+        recordTiming: false,
+    });
+    return {
+        // Resolves to the answer of one of the worker's actions, as JSON.
+        answer: (action, query) => pool.run({ action, query, now: clock.now() }),
+        close: () => pool.close(),
+    };
+};

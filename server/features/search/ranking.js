@@ -1,0 +1,34 @@
+// Finds a page among more matches than are worth sorting, by reading outwards or backwards in
+// time only until the page is full.
+import { BUDGET_BANDS } from "@soraseki/domain/budget.js";
+import { HALF_WAY_ROUND, metersOf } from "./filterSql.js";
+import * as sql from "./listSql.js";
+import { bandOf } from "./traits.js";
+
+const FIRST_RING_METERS = 100;
+const RING_GROWTH = 2;
+
+const nearest = (db, criteria, page) => {
+    const farthest = criteria.meters ?? HALF_WAY_ROUND;
+    const reached = page.after ? metersOf(page.after.rank) : 0;
+    for (let width = FIRST_RING_METERS; reached + width < farthest; width *= RING_GROWTH) {
+        const found = sql.nearestInCircle(db, { ...criteria, meters: reached + width }, page);
+        if (found.length === page.rows) return found;
+    }
+    return sql.nearestInCircle(db, { ...criteria, meters: farthest }, page);
+};
+
+export const rankedPage = (db, criteria, { byBand, byDistance, after, rows }) => {
+    const read = byDistance ? nearest : sql.newest;
+    const bands = byBand ? (criteria.bands ?? BUDGET_BANDS.map(bandOf)) : [0];
+    const found = [];
+    for (const band of bands.filter((each) => !after || each >= after.band)) {
+        const keys = read(db, byBand ? { ...criteria, bands: [band] } : criteria, {
+            after: band === after?.band ? after : undefined,
+            rows: rows - found.length,
+        });
+        found.push(...keys.map((key) => ({ band, ...key })));
+        if (found.length === rows) break;
+    }
+    return found;
+};
