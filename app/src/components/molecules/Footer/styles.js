@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native";
+import { GUTTER, narrowColumn, palette } from "../../../theme";
+
+export const styles = StyleSheet.create({
+    bar: { backgroundColor: palette.bar, borderTopWidth: 1, borderTopColor: palette.divider },
+    content: { ...narrowColumn, paddingHorizontal: GUTTER, paddingVertical: 12 },
+});

@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+import Card from "../../atoms/Card/Card";
+import Skeleton from "../../atoms/Skeleton/Skeleton";
+import Stack from "../../atoms/Stack/Stack";
+import { styles } from "./styles";
+
+const LoadingCards = ({ count = 3, photo, style }) => {
+    const { t } = useTranslation();
+    return (
+        <Stack role="progressbar" aria-label={t("common.loading")} style={[styles.list, style]}>
+            {Array.from({ length: count }, (_, index) => (
+                <Card key={index}>
+                    {photo && <Skeleton height={130} />}
+                    <Skeleton width="55%" height={18} />
+                    <Skeleton width="85%" />
+                    <Skeleton width="35%" />
+                </Card>
+            ))}
+        </Stack>
+    );
+};
+
+export default LoadingCards;

@@ -1,0 +1,32 @@
+import { Modal, Pressable, StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { styles } from "./styles";
+
+// Dims the screen behind a sheet or a dialog. A tap outside, or Android's back button, closes it.
+const Overlay = ({ visible = true, label, onClose, style, children }) => {
+    const paddingTop = useSafeAreaInsets().top + 24;
+    return (
+        <Modal
+            visible={visible}
+            transparent
+            animationType="fade"
+            statusBarTranslucent
+            navigationBarTranslucent
+            aria-label={label}
+            onRequestClose={onClose}
+        >
+            <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop }, style]}>
+                <Pressable
+                    accessible={false}
+                    tabIndex={-1}
+                    onPress={() => onClose()}
+                    style={StyleSheet.absoluteFill}
+                />
+                {children}
+            </KeyboardAvoidingView>
+        </Modal>
+    );
+};
+
+export default Overlay;

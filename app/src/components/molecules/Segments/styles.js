@@ -1,0 +1,21 @@
+import { StyleSheet } from "react-native";
+import { narrowColumn, palette } from "../../../theme";
+
+export const styles = StyleSheet.create({
+    bar: {
+        justifyContent: "center",
+        backgroundColor: palette.bar,
+        borderBottomWidth: 1,
+        borderBottomColor: palette.divider,
+    },
+    tabs: { ...narrowColumn, paddingHorizontal: 8 },
+    tab: {
+        flex: 1,
+        minHeight: 46,
+        justifyContent: "center",
+        paddingTop: 3,
+        borderBottomWidth: 3,
+        borderBottomColor: "transparent",
+    },
+    chosen: { borderBottomColor: palette.action },
+});

@@ -1,0 +1,42 @@
+export const en = {
+    weekdays: ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"],
+    months: ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"],
+    date: "{{weekday}} {{day}} {{month}}",
+    shortDate: "{{day}} {{month}}",
+    fullDate: "{{day}} {{month}} {{year}}",
+    month: "{{month}} {{year}}",
+    afterMidnight: "{{when}} ({{night}} night)",
+    minutes: "{{minutes}} min",
+    hoursAndMinutes: "{{hours}} h {{minutes}} min",
+    people_one: "1 person",
+    people_other: "{{count}} people",
+    comma: ", ",
+    budgets: {
+        upTo1000: "up to ¥1,000",
+        upTo3000: "up to ¥3,000",
+        upTo5000: "up to ¥5,000",
+        upTo10000: "up to ¥10,000",
+        over10000: "over ¥10,000",
+    },
+};
+
+export const ja = {
+    weekdays: ["日", "月", "火", "水", "木", "金", "土"],
+    months: Array.from({ length: 12 }, (_, index) => `${index + 1}月`),
+    date: "{{month}}{{day}}日({{weekday}})",
+    shortDate: "{{month}}{{day}}日",
+    fullDate: "{{year}}年{{month}}{{day}}日",
+    month: "{{year}}年{{month}}",
+    afterMidnight: "{{when}}（{{night}}曜深夜）",
+    minutes: "{{minutes}}分",
+    hoursAndMinutes: "{{hours}}時間{{minutes}}分",
+    people_other: "{{count}}名",
+    comma: "、",
+    budgets: {
+        upTo1000: "〜¥1,000",
+        upTo3000: "〜¥3,000",
+        upTo5000: "〜¥5,000",
+        upTo10000: "〜¥10,000",
+        over10000: "¥10,000〜",
+    },
+};

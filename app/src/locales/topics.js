@@ -1,0 +1,15 @@
+export * as account from "./account";
+export * as admin from "./admin";
+export * as auth from "./auth";
+export * as booking from "./booking";
+export * as common from "./common";
+export * as editors from "./editors";
+export * as formats from "./formats";
+export * as incoming from "./incoming";
+export * as map from "./map";
+export * as notifications from "./notifications";
+export * as points from "./points";
+export * as reports from "./reports";
+export * as restaurant from "./restaurant";
+export * as search from "./search";
+export * as slots from "./slots";
