@@ -1,0 +1,6 @@
+export { apiUrl } from "./apiUrl";
+export { default as DateTimePicker } from "./DateTimePicker";
+export { dial } from "./dial";
+export { location } from "./location";
+export { timeZone } from "./timeZone";
+export { tokenStore } from "./tokenStore";

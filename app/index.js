@@ -1,0 +1,5 @@
+import { registerRootComponent } from "expo";
+import * as device from "./device";
+import { createApp } from "./src/App";
+
+registerRootComponent(createApp(device));

@@ -1,0 +1,3 @@
+import { client } from "./client";
+
+export const fetchRestaurant = (id) => client.get(`/restaurants/${encodeURIComponent(id)}`);

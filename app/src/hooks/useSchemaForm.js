@@ -1,0 +1,36 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { explainIssue } from "@soraseki/domain/schemas/issues.js";
+import { useRef, useState } from "react";
+import { useForm } from "react-hook-form";
+import { i18n } from "../locales";
+
+const inReadersLanguage = { error: (issue) => explainIssue(issue, i18n.language) };
+
+// A form checked by one of the domain's schemas. `submit` passes the cleaned values to `onSubmit`.
+// What the server refuses shows at its field, or else is the `error` for an ErrorNotice.
+export const useSchemaForm = (schema, { onSubmit, ...options }) => {
+    const form = useForm({ resolver: zodResolver(schema, inReadersLanguage), ...options });
+    const [error, setError] = useState(null);
+    const underWay = useRef(false);
+
+    const showFailure = (failure) => {
+        const atFields = Object.entries(failure.fields ?? {}).filter(
+            ([name]) => form.getValues(name) !== undefined,
+        );
+        for (const [name, message] of atFields) form.setError(name, { message });
+        if (atFields.length === 0) setError(failure);
+    };
+
+    const submit = async () => {
+        // A second tap, or the return key, can arrive before the button shows as busy.
+        if (underWay.current) return;
+        underWay.current = true;
+        setError(null);
+        await form
+            .handleSubmit((values) => onSubmit(values))()
+            .catch(showFailure);
+        underWay.current = false;
+    };
+
+    return { ...form, submit, error, busy: form.formState.isSubmitting };
+};

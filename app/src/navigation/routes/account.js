@@ -1,0 +1,5 @@
+import Account from "../../screens/guest/Account";
+
+export default {
+    Account: { screen: Account, path: "account" },
+};

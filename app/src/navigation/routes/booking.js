@@ -1,0 +1,5 @@
+import MyBookings from "../../screens/diner/MyBookings";
+
+export default {
+    Bookings: { screen: MyBookings, path: "bookings", access: "signedIn" },
+};

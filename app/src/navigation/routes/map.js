@@ -1,0 +1,5 @@
+import MapSearch from "../../screens/guest/MapSearch";
+
+export default {
+    Map: { screen: MapSearch, path: "map" },
+};

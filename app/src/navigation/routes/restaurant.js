@@ -1,0 +1,5 @@
+import Saved from "../../screens/diner/Saved";
+
+export default {
+    Saved: { screen: Saved, path: "saved" },
+};

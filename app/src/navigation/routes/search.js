@@ -1,0 +1,5 @@
+import Home from "../../screens/guest/Home";
+
+export default {
+    Home: { screen: Home, path: "" },
+};

@@ -1,0 +1,48 @@
+import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import * as api from "../api/session";
+import { beginSession, endSession, updateAccount, useSession } from "../stores/session";
+import { queryClient } from "./queryClient";
+
+// The key of anything that belongs to the signed-in account starts with this.
+export const ACCOUNT = "account";
+
+const useWhileSignedIn = ({ enabled = true, ...options }) => ({
+    ...options,
+    enabled: useSession(({ token }) => Boolean(token)) && enabled,
+});
+
+export const useAccountQuery = (options) => useQuery(useWhileSignedIn(options));
+
+export const useAccountPages = (options) => useInfiniteQuery(useWhileSignedIn(options));
+
+// Signing out, or another account signing in, leaves nothing of the last one behind.
+export const forgetDataOfPastAccounts = () =>
+    useSession.subscribe(({ account }, before) => {
+        if (before.account && before.account.id !== account?.id) {
+            queryClient
+                .getQueryCache()
+                .findAll({ queryKey: [ACCOUNT] })
+                .forEach((query) => query.reset());
+        }
+    });
+
+// Keeps the stored account up to date, such as when its role is approved.
+export const useProfileRefresh = () => {
+    const { data } = useAccountQuery({ queryKey: [ACCOUNT, "profile"], queryFn: api.fetchProfile });
+    useEffect(() => {
+        if (data) updateAccount(data);
+    }, [data]);
+};
+
+const meta = { refreshes: [] };
+
+export const useSignIn = () =>
+    useMutation({ mutationFn: api.signIn, onSuccess: beginSession, meta });
+
+export const useSignUp = () =>
+    useMutation({ mutationFn: api.signUp, onSuccess: beginSession, meta });
+
+// The phone forgets the session even when the server cannot be told.
+export const useSignOut = () =>
+    useMutation({ mutationFn: api.signOut, onSettled: endSession, meta });

@@ -1,0 +1,36 @@
+import { signInSchema } from "@soraseki/domain/schemas/accounts.js";
+import { useTranslation } from "react-i18next";
+import Button from "../../../components/atoms/Button/Button";
+import AuthFrame from "../../../components/molecules/AuthFrame/AuthFrame";
+import EmailField from "../../../components/molecules/EmailField/EmailField";
+import ErrorNotice from "../../../components/molecules/ErrorNotice/ErrorNotice";
+import PasswordField from "../../../components/molecules/PasswordField/PasswordField";
+import { useSchemaForm } from "../../../hooks/useSchemaForm";
+import { useSignIn } from "../../../queries/session";
+import { useAccount } from "../../../stores/session";
+
+const SignIn = ({ navigation }) => {
+    const { t } = useTranslation();
+    const signIn = useSignIn();
+    const { control, getValues, submit, busy, error } = useSchemaForm(signInSchema, {
+        defaultValues: { email: useAccount()?.authSubject ?? "", password: "" },
+        onSubmit: (credentials) =>
+            signIn.mutateAsync(credentials, { onSuccess: () => navigation.goBack() }),
+    });
+    return (
+        <AuthFrame title={t("auth.signIn")}>
+            <EmailField control={control} />
+            <PasswordField control={control} onSubmitEditing={submit} />
+            <ErrorNotice error={error} onRetry={submit} />
+            <Button title={t("auth.signIn")} busy={busy} onPress={submit} />
+            <Button
+                kind="outline"
+                small
+                title={t("auth.toSignUp")}
+                onPress={() => navigation.replace("SignUp", { email: getValues("email") })}
+            />
+        </AuthFrame>
+    );
+};
+
+export default SignIn;
