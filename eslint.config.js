@@ -41,6 +41,8 @@ export default defineConfig([
             ],
             eqeqeq: ["error", "always", { null: "ignore" }],
             "prefer-const": "error",
+            // Playwright reads a fixture's needs from its pattern, also when it has none.
+            "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
         },
     },
     {
