@@ -1,12 +1,19 @@
 import { join } from "node:path";
 import { z } from "zod";
 
-const configSchema = z.object({
-    PORT: z.coerce.number().int().min(0).max(65535).default(3000),
-    HOST: z.string().default("127.0.0.1"),
-    DATA_DIR: z.string().default(join(import.meta.dirname, "../data")),
-    LOG_LEVEL: z.enum(["silent", "error", "warn", "info"]).default("info"),
-});
+const configSchema = z
+    .object({
+        PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+        HOST: z.string().default("127.0.0.1"),
+        DATA_DIR: z.string().default(join(import.meta.dirname, "../data")),
+        LOG_LEVEL: z.enum(["silent", "error", "warn", "info"]).default("info"),
+        SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+        MAIL_FROM: z.string().includes("@").optional(),
+    })
+    .refine(
+        ({ SMTP_URL, MAIL_FROM }) => !SMTP_URL === !MAIL_FROM,
+        "Set both SMTP_URL and MAIL_FROM, or neither",
+    );
 
 export const readConfig = (environment) => {
     const given = Object.entries(environment).filter(([, setting]) => setting !== "");

@@ -4,6 +4,7 @@ import { openDataFolder } from "./dataFolder.js";
 import { holdsDemoData } from "./db/marks.js";
 import { serve } from "./serve.js";
 import { systemClock } from "./services/clock.js";
+import { createSmtpMail } from "./services/mail.js";
 
 await runCommand(async (config) => {
     const { db, photoFolder } = openDataFolder(config.DATA_DIR);
@@ -17,6 +18,7 @@ await runCommand(async (config) => {
         db,
         photoFolder,
         clock: systemClock,
+        mail: config.SMTP_URL && createSmtpMail({ url: config.SMTP_URL, from: config.MAIL_FROM }),
         logger: { level: config.LOG_LEVEL },
     });
     await serve(app, { host: config.HOST, port: config.PORT });

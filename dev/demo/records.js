@@ -1,5 +1,6 @@
 // Writes records straight into the tables, for demo data, tests and benchmarks. Unlike the API,
 // it can make the past: visits already completed, coupons already expired.
+import { timersFor } from "@soraseki/domain/bookingTerms.js";
 import { pointsFor } from "@soraseki/domain/points.js";
 import { diningDayOf } from "@soraseki/domain/time.js";
 import { one } from "@soraseki/server/db/statements.js";
@@ -54,5 +55,6 @@ export const addBooking = ({ db, clock }, user, slot, { partySize = 2, ...bookin
         status: "confirmed",
         pointsToEarn: pointsFor(partySize),
         createdAt: clock.now(),
+        ...timersFor({ status: "confirmed", start: slot.start, ...booking }, clock.now()),
         ...booking,
     });

@@ -18,12 +18,27 @@ CREATE TABLE bookings (
     ),
     pointsToEarn INTEGER NOT NULL CHECK (pointsToEarn >= 0),
     createdAt INTEGER NOT NULL,
+    -- When a request that is still waiting will be declined.
+    answerBy INTEGER CHECK ((answerBy IS NOT NULL) = (status = 'requested')),
+    -- When the reminder is due; cleared once it has been given.
+    remindAt INTEGER CHECK (remindAt IS NULL OR status = 'confirmed'),
+    endedBy TEXT CHECK (
+        endedBy IN ('diner', 'restaurant', 'noAnswer', 'accountClosed', 'restaurantClosed')
+    ),
+    -- The restaurant's own words when it declines or cancels.
+    reason TEXT,
     seatsHeld INTEGER AS (iif(status IN ('confirmed', 'completed', 'noShow'), partySize, 0))
 ) STRICT;
 
 CREATE INDEX bookingsByUser ON bookings (userId, start);
 CREATE INDEX bookingsByRestaurant ON bookings (restaurantId, start);
 CREATE INDEX bookingsBySlot ON bookings (slotId);
+CREATE INDEX openBookingsByUser ON bookings (userId, start)
+    WHERE status IN ('requested', 'confirmed');
+CREATE INDEX confirmedByRestaurant ON bookings (restaurantId, start) WHERE status = 'confirmed';
+CREATE INDEX requestsByRestaurant ON bookings (restaurantId, answerBy) WHERE answerBy IS NOT NULL;
+CREATE INDEX requestsByDeadline ON bookings (answerBy) WHERE answerBy IS NOT NULL;
+CREATE INDEX remindersByTime ON bookings (remindAt) WHERE remindAt IS NOT NULL;
 
 -- Only these triggers write `seatsTaken`, so it cannot drift from the bookings.
 CREATE TRIGGER newBookingTakesSeats AFTER INSERT ON bookings WHEN new.seatsHeld > 0 BEGIN

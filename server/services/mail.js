@@ -1,0 +1,20 @@
+// The mail interface is `send({to, subject, text})`. It resolves once the message is accepted, and
+// rejects otherwise. An SMS sender is the same with `send({to, text})`, where `to` is in E.164.
+// Either must settle within a minute, after which the outbox offers the message again.
+import nodemailer from "nodemailer";
+
+const TIMEOUTS = {
+    dnsTimeout: 10_000,
+    connectionTimeout: 10_000,
+    greetingTimeout: 10_000,
+    socketTimeout: 20_000,
+};
+
+export const createSmtpMail = ({ url, from }) => {
+    const transport = nodemailer.createTransport({ url, ...TIMEOUTS });
+    return {
+        // As an object, the address is never read as a list of recipients.
+        send: ({ to, subject, text }) =>
+            transport.sendMail({ from, to: { address: to }, subject, text }),
+    };
+};
