@@ -27,6 +27,8 @@ export const scheduleOf = (db, id, now) => ({
     closedDates: sql.closedDatesOf(db, { id, since: addDays(japanDate(now), -2) }),
 });
 
+export const couponsOf = (db, id, now) => sql.unexpiredCouponsOf(db, { id, today: japanDate(now) });
+
 const withPhotos = (report) => {
     const photos = JSON.parse(report.uploadIds).map(photoUrls);
     return { ...report, photos, photoUrls: photos.map(({ url }) => url) };
@@ -43,7 +45,7 @@ export const restaurantPage = ({ db, clock }, restaurant) => {
             .visiblePhotosOf(db, id)
             .map((photo) => ({ ...photo, ...photoUrls(photo.uploadId) })),
         courses: sql.coursesOf(db, id),
-        coupons: sql.unexpiredCouponsOf(db, { id, today: japanDate(now) }),
+        coupons: couponsOf(db, id, now),
         reports: sql.publishedReportsOf(db, { id, limit: REPORTS_ON_PAGE }).map(withPhotos),
     };
 };

@@ -1,0 +1,20 @@
+import { pageOf } from "../../http/paging.js";
+import { couponsOf, liveRestaurant } from "../restaurants/actions.js";
+import * as sql from "./sql.js";
+
+export const listBookmarks = ({ db, clock }, user, { limit, cursor: [before] = [Infinity] }) => {
+    const rows = sql.savedRestaurants(db, { userId: user.id, before, limit: limit + 1 });
+    return pageOf(
+        rows.map((row) => ({ ...row, coupons: couponsOf(db, row.id, clock.now()) })),
+        limit,
+        ({ bookmarkId }) => [bookmarkId],
+    );
+};
+
+export const bookmarkedIds = ({ db }, user) => sql.savedIds(db, { userId: user.id });
+
+export const addBookmark = ({ db, clock }, user, restaurantId) =>
+    sql.insertBookmark(db, user.id, liveRestaurant(db, restaurantId).id, clock.now());
+
+export const removeBookmark = ({ db }, user, restaurantId) =>
+    sql.deleteBookmark(db, user.id, restaurantId);
