@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { foldText } from "@soraseki/domain/fold.js";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 test("width, case, diacritics, the kind of kana and ヶ or ケ make no difference", () => {
     for (const [folded, ...spellings] of [

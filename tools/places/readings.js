@@ -21,6 +21,24 @@ const affixes = readList("affixes").sort((a, b) => b.name.length - a.name.length
 const prefixes = affixes.filter(({ side }) => side === "prefix");
 const suffixes = affixes.filter(({ side }) => side === "suffix");
 
+// How these are read at the end of a place's name, where the tokenizer takes them for words.
+const ENDINGS = {
+    ヶ: "ガ",
+    ケ: "ガ",
+    台: "ダイ",
+    橋: "バシ",
+    園: "エン",
+    寺: "ジ",
+    港: "コウ",
+    城: "ジョウ",
+    通: "ドオリ",
+    通り: "ドオリ",
+    "・": " ",
+};
+
+const kanaOf = ({ surface_form: written, reading }, index) =>
+    (index > 0 && ENDINGS[written]) || reading || written;
+
 const capitalise = (word) => word.replace(/^./, (letter) => letter.toUpperCase());
 
 // Hepburn as signs write it, less the macrons.
@@ -29,7 +47,8 @@ export const romanise = (kana) =>
         toRomaji(kana.replaceAll("ー", ""))
             .replace(/o[ou]/g, "o")
             .replaceAll("uu", "u")
-            .replaceAll("'", ""),
+            .replaceAll("'", "")
+            .replace(/n(?=[bmp])/g, "m"),
     );
 
 export const municipalityStem = ({ name, kana }) => ({
@@ -74,7 +93,7 @@ const createReader = (stations) => {
         if (local && haversineMeters(local, station) < LOCAL_METERS) return local.nameLatin;
         // Before 駅, the tokenizer takes a word for a place rather than a person.
         const tokens = tokenizer.tokenize(`${name}駅`);
-        const kana = tokens.map((token) => token.reading ?? token.surface_form).join("");
+        const kana = tokens.map(kanaOf).join("");
         return romanise(kana.replace(/(エキ|駅)$/, ""));
     };
     return read;
