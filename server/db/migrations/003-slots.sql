@@ -7,14 +7,38 @@ CREATE TABLE slots (
     seatsTotal INTEGER NOT NULL,
     -- The last guard against selling a seat twice.
     seatsTaken INTEGER NOT NULL DEFAULT 0 CHECK (seatsTaken BETWEEN 0 AND seatsTotal),
-    -- Three separate reasons to be off sale, so that lifting one leaves the others in force.
+    -- The usual stay of the sitting that made it; none for a slot added by hand.
+    stayMinutes INTEGER,
+    -- Separate reasons to be off sale, so that lifting one leaves the others in force.
     stopped INTEGER NOT NULL DEFAULT 0 CHECK (stopped IN (0, 1)),
     outsideHours INTEGER NOT NULL DEFAULT 0 CHECK (outsideHours IN (0, 1)),
     dayClosed INTEGER NOT NULL DEFAULT 0 CHECK (dayClosed IN (0, 1)),
-    onSale INTEGER AS (NOT (stopped OR outsideHours OR dayClosed)),
+    -- Gone from every view, and kept only because a cancelled or declined booking refers to it.
+    removed INTEGER NOT NULL DEFAULT 0 CHECK (removed = 0 OR (removed = 1 AND seatsTaken = 0)),
+    onSale INTEGER AS (NOT (stopped OR outsideHours OR dayClosed OR removed)),
     seatsLeft INTEGER AS (seatsTotal - seatsTaken),
     UNIQUE (restaurantId, start)
 ) STRICT;
+
+CREATE INDEX emptySlotsByDay ON slots (day) WHERE seatsTaken = 0 AND NOT removed;
+
+CREATE TABLE slotPatterns (
+    restaurantId INTEGER PRIMARY KEY REFERENCES restaurants,
+    -- {roomSeats, sittings: [{weekdays, firstSeating, lastSeating, stayMinutes, intervalMinutes}]}
+    pattern TEXT NOT NULL CHECK (json_valid(pattern)),
+    filledThrough TEXT NOT NULL
+) STRICT;
+
+CREATE INDEX slotPatternsByProgress ON slotPatterns (filledThrough);
+
+-- Dining days that a manager changed by hand, which the weekly pattern leaves alone.
+CREATE TABLE editedDays (
+    restaurantId INTEGER NOT NULL REFERENCES restaurants,
+    day TEXT NOT NULL,
+    PRIMARY KEY (restaurantId, day)
+) STRICT, WITHOUT ROWID;
+
+CREATE INDEX editedDaysByDay ON editedDays (day);
 
 CREATE TRIGGER closingDateStopsSales AFTER INSERT ON closedDates BEGIN
     UPDATE slots SET dayClosed = 1 WHERE restaurantId = new.restaurantId AND day = new.date;

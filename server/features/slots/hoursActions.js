@@ -1,0 +1,25 @@
+import { coverageOf } from "@soraseki/domain/slotHours.js";
+import { findGuest } from "../bookings/managerSql.js";
+import * as sql from "./sql.js";
+
+// Upcoming bookings and requests at times when the restaurant is no longer open.
+export const bookingsCutOff = ({ db, clock }, restaurantId, span) =>
+    sql
+        .openBookingsCutOff(db, { restaurantId, now: clock.now(), ...span })
+        .map((booking) => ({ ...booking, guest: findGuest(db, booking.userId) }));
+
+// Call in the transaction that saved new hours and closed dates. A slot that neither the old nor
+// the new hours cover is left as it is, since a manager may have added it there on purpose.
+export const applyHoursToSlots = (context, { id: restaurantId }, { before, after }) => {
+    const { db, clock } = context;
+    const now = clock.now();
+    const future = { from: now, until: Number.MAX_SAFE_INTEGER };
+    const [wasCovered, isCovered] = [before, after].map(coverageOf);
+
+    for (const slot of sql.slotsIn(db, { restaurantId, now, ...future })) {
+        const { id, start } = slot;
+        const outsideHours = Number(!isCovered(start) && (slot.outsideHours || wasCovered(start)));
+        if (outsideHours !== slot.outsideHours) sql.setOutsideHours(db, { id, outsideHours });
+    }
+    return bookingsCutOff(context, restaurantId, future);
+};
