@@ -6,6 +6,7 @@ import { instant } from "@soraseki/server/http/wire.js";
 import { serve } from "@soraseki/server/serve.js";
 import { systemClock } from "@soraseki/server/services/clock.js";
 import { z } from "zod";
+import { ensureDemoData } from "./demo/seed.js";
 import { createManualClock } from "./manualClock.js";
 
 const OPTIONS = {
@@ -55,6 +56,7 @@ export const startDevApi = async ({ PORT }) => {
         logger: { level: "warn" },
     });
     if (flags.now) app.register(clockRoute);
+    if (!flags.empty) await ensureDemoData(app.context);
 
     const address = await serve(app, { host: "127.0.0.1", port: PORT });
     app.jobs.start();
