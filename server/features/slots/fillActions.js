@@ -36,14 +36,18 @@ export const fillDays = ({ db, clock }, { restaurantId, pattern }, days) => {
         now,
     });
 
-    const isCovered = coverageOf(hoursOf(db, restaurantId));
     for (const { id } of remove) sql.removeSlot(db, id);
     for (const slot of shrink) sql.setSeats(db, slot);
-    for (const { start, seats, stayMinutes } of open) {
-        const day = diningDayOf(start);
-        const outsideHours = Number(!isCovered(start));
-        sql.putPatternSlot(db, { restaurantId, start, day, seats, stayMinutes, outsideHours });
-    }
+
+    const isCovered = coverageOf(hoursOf(db, restaurantId));
+    const rows = open.map(({ start, seats, stayMinutes }) => [
+        start,
+        diningDayOf(start),
+        seats,
+        stayMinutes,
+        !isCovered(start),
+    ]);
+    sql.putPatternSlots(db, { restaurantId, slots: JSON.stringify(rows) });
     return open.length;
 };
 

@@ -35,9 +35,12 @@ export const putSlotByHand = value(`
         stopped = stopped AND NOT removed, removed = 0
     RETURNING id`);
 
-export const putPatternSlot = run(`
+// `slots` is a JSON list of [start, day, seats, stayMinutes, outsideHours]. One statement for all of
+// them, because SQLite journals every statement that can fire a trigger.
+export const putPatternSlots = run(`
     INSERT INTO slots (restaurantId, start, day, seatsTotal, stayMinutes, outsideHours)
-    VALUES (:restaurantId, :start, :day, :seats, :stayMinutes, :outsideHours)
+    SELECT :restaurantId, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4
+    FROM jsonb_each(:slots) WHERE true
     ON CONFLICT DO UPDATE SET seatsTotal = excluded.seatsTotal, stayMinutes = excluded.stayMinutes,
         outsideHours = excluded.outsideHours, stopped = 0, removed = 0`);
 
