@@ -3,14 +3,18 @@ import autoload from "@fastify/autoload";
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
 import { LIMITS } from "@soraseki/domain/limits.js";
+import { MINUTE } from "@soraseki/domain/time.js";
 import Fastify from "fastify";
 import { createJobs } from "./jobs.js";
 import access from "./plugins/access.js";
 import endpoint from "./plugins/endpoint.js";
 import errors from "./plugins/errors.js";
 import language from "./plugins/language.js";
+import limits from "./plugins/rateLimits.js";
 import serverTime from "./plugins/serverTime.js";
 import validation from "./plugins/validation.js";
+
+const PLUGINS = [serverTime, language, errors, validation, limits, access, endpoint];
 
 // Builds the API without listening or starting its jobs. `mail` and `sms` are optional senders.
 export const buildServer = ({
@@ -20,9 +24,16 @@ export const buildServer = ({
     mail,
     sms,
     rateLimits = true,
+    trustProxy = false,
     logger = false,
 }) => {
-    const app = Fastify({ logger, bodyLimit: LIMITS.jsonBytes });
+    const app = Fastify({
+        logger,
+        trustProxy,
+        bodyLimit: LIMITS.jsonBytes,
+        // Long enough for the largest photo over a weak signal.
+        requestTimeout: 5 * MINUTE,
+    });
 
     app.decorate("context", { db, photoFolder, clock, mail, sms, rateLimits, log: app.log });
     app.decorate("jobs", createJobs(app.context));
@@ -35,8 +46,7 @@ export const buildServer = ({
         maxAge: 7200,
     });
     app.register(helmet, { crossOriginResourcePolicy: { policy: "cross-origin" } });
-    for (const plugin of [serverTime, language, errors, validation, access, endpoint])
-        app.register(plugin);
+    for (const plugin of PLUGINS) app.register(plugin);
 
     app.register(autoload, {
         dir: join(import.meta.dirname, "features"),

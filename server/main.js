@@ -2,6 +2,7 @@ import { buildServer } from "./app.js";
 import { runCommand } from "./commands/runCommand.js";
 import { openDataFolder } from "./dataFolder.js";
 import { holdsDemoData } from "./db/marks.js";
+import { loggerAt } from "./logging.js";
 import { serve } from "./serve.js";
 import { systemClock } from "./services/clock.js";
 import { createSmtpMail } from "./services/mail.js";
@@ -19,7 +20,8 @@ await runCommand(async (config) => {
         photoFolder,
         clock: systemClock,
         mail: config.SMTP_URL && createSmtpMail({ url: config.SMTP_URL, from: config.MAIL_FROM }),
-        logger: { level: config.LOG_LEVEL },
+        trustProxy: config.TRUST_PROXY,
+        logger: loggerAt(config.LOG_LEVEL),
     });
     await serve(app, { host: config.HOST, port: config.PORT });
     app.jobs.start();

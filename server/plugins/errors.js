@@ -14,9 +14,26 @@ const serverError = refusal(500, "serverError", {
     ja: "サーバーでエラーが発生しました。もう一度お試しください。",
 });
 
+const storageBusy = refusal(503, "storageBusy", {
+    en: "The server is busy, and nothing was changed. Please try again.",
+    ja: "サーバーが混み合っています。変更は行われていません。もう一度お試しください。",
+});
+
+const storageFull = refusal(507, "storageFull", {
+    en: "The server's storage is full, and nothing was changed. Please try again later.",
+    ja: "サーバーの空き容量がありません。変更は行われていません。しばらくしてからお試しください。",
+});
+
+const BY_ERROR_CODE = {
+    FST_ERR_CTP_BODY_TOO_LARGE: bodyTooLarge,
+    SQLITE_BUSY: storageBusy,
+    SQLITE_FULL: storageFull,
+    ENOSPC: storageFull,
+};
+
 const asRefusal = (error) => {
     if (error instanceof Refusal) return error;
-    if (error.code === "FST_ERR_CTP_BODY_TOO_LARGE") return bodyTooLarge();
+    if (error.code in BY_ERROR_CODE) return BY_ERROR_CODE[error.code]();
     if (error.statusCode < 500) {
         return new Refusal(error.statusCode, "badRequest", {
             en: error.message,

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from "node:fs";
+import { cpSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { createManualClock } from "@soraseki/dev/manualClock.js";
@@ -13,8 +13,10 @@ const collectingSender = () => {
 };
 
 // The real server on a database of its own, with a clock that stands at noon on a Friday.
-export const createTestApi = ({ now = "2027-01-08 12:00", ...options } = {}) => {
+// It starts empty, or as a `copyOf` another data folder.
+export const createTestApi = ({ now = "2027-01-08 12:00", copyOf, ...options } = {}) => {
     const folder = mkdtempSync(join(tmpdir(), "soraseki-test-"));
+    if (copyOf) cpSync(copyOf, folder, { recursive: true });
     const clock = createManualClock(at(now));
     const app = buildServer({
         ...openDataFolder(folder),
