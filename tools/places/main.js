@@ -1,23 +1,12 @@
 import { writeFileSync } from "node:fs";
 import { soundOf, spellingOf } from "../../server/features/places/keys.js";
+import { addBustle, DISTRICT_BUSTLE } from "./bustle.js";
 import { placesNamed, readAddedPlaces, readList } from "./lists.js";
 import { municipalitiesOf } from "./municipalities.js";
 import { addReadings, spokenName } from "./readings.js";
 import { readStations } from "./stations.js";
 
 const OUTPUT = new URL("../../server/features/places/places.generated.json", import.meta.url);
-
-// No source counts passengers, so lines and nearby stations stand for how busy a place is.
-const BUSTLE = { line: 10, mostNeighbours: 25, neighbourDegrees: 0.035, district: 54 };
-
-const bustleOf = ({ lat, lng, lineCount = 1 }, positions) => {
-    const neighbours = positions.filter(
-        (other) =>
-            Math.abs(other.lat - lat) < BUSTLE.neighbourDegrees &&
-            Math.abs(other.lng - lng) < BUSTLE.neighbourDegrees,
-    );
-    return lineCount * BUSTLE.line + Math.min(neighbours.length, BUSTLE.mostNeighbours);
-};
 
 const keyOf = (name) => soundOf(name) || spellingOf(name);
 
@@ -42,13 +31,12 @@ const rowOf = (place, twins) => {
     return line && twins.has(labelOf(place)) ? [...row, line] : row;
 };
 
-const stations = [...readStations(), ...readAddedPlaces("opened", "station")];
+const stations = [...readStations(), ...readAddedPlaces("added", "station")];
 addReadings(stations);
-const positions = stations.map(({ lat, lng }) => ({ lat, lng }));
-for (const station of stations) station.bustle = bustleOf(station, positions);
+addBustle(stations);
 
 const districts = readAddedPlaces("districts", "district");
-for (const district of districts) district.bustle = BUSTLE.district;
+for (const district of districts) district.bustle = DISTRICT_BUSTLE;
 
 const places = [...stations, ...districts, ...municipalitiesOf(stations)].sort(
     (a, b) => b.bustle - a.bustle,

@@ -5,8 +5,11 @@ import { middleOf } from "./stations.js";
 // 大阪市北区 is a ward and part of a city; 新宿区 is only a ward, and 柏市 only a city.
 const areasOf = ({ code, name, kana, pref }) => {
     const [, cityName, wardName] = name.match(/^(.+市)?(.+区)?$/) ?? [];
+    // The city's reading ends at its first シ, but for the two cities with a シ inside.
     const [, cityKana, wardKana] =
-        cityName && wardName ? kana.match(/^(ヒロシマシ|.{2,}?シ)(.+)$/) : [kana, kana, kana];
+        cityName && wardName
+            ? kana.match(/^(ヒロシマシ|キタキュウシュウシ|.{2,}?シ)(.+)$/)
+            : [kana, kana, kana];
     const city = cityName && municipalityStem({ name: cityName, kana: cityKana });
     const ward = wardName && municipalityStem({ name: wardName, kana: wardKana });
     return [
@@ -21,6 +24,7 @@ const areasOf = ({ code, name, kana, pref }) => {
         ward && {
             id: `ward-${code}`,
             kind: "ward",
+            isInCity: Boolean(city),
             name,
             nameLatin: `${ward.nameLatin}-ku${city ? `, ${city.nameLatin}` : ""}`,
             aliases: [
@@ -60,6 +64,7 @@ export const municipalitiesOf = (stations) => {
     }
     return [...areas.values()].map((area) => {
         const { lat, lng, bustle } = mainStation(area);
-        return { ...area, lat, lng, bustle: bustle - 1 };
+        // An area follows its station; "Kanazawa" alone seldom means Yokohama's Kanazawa-ku.
+        return { ...area, lat, lng, bustle: area.isInCity ? bustle / 2 : bustle - 1 };
     });
 };

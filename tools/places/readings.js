@@ -42,7 +42,7 @@ const kanaOf = ({ surface_form: written, reading }, index) =>
 const capitalise = (word) => word.replace(/^./, (letter) => letter.toUpperCase());
 
 // Hepburn as signs write it, less the macrons.
-export const romanise = (kana) =>
+const romanise = (kana) =>
     capitalise(
         toRomaji(kana.replaceAll("ー", ""))
             .replace(/o[ou]/g, "o")
@@ -51,11 +51,25 @@ export const romanise = (kana) =>
             .replace(/n(?=[bmp])/g, "m"),
     );
 
+// Kana do not tell a long vowel from two vowels that meet.
+const CITY_SPELLINGS = {
+    勝浦市: "Katsuura",
+    松浦市: "Matsuura",
+    豊岡市: "Toyooka",
+    瀬戸内市: "Setouchi",
+    箕面市: "Minoh",
+};
+
 export const municipalityStem = ({ name, kana }) => ({
     name: name.replace(/^.+?郡(?=.+[町村]$)/, "").slice(0, -1),
-    nameLatin: romanise(
-        kana.replace(/^.+?グン(?=.+(マチ|チョウ|ムラ|ソン)$)|(シ|ク|マチ|チョウ|ムラ|ソン)$/g, ""),
-    ),
+    nameLatin:
+        CITY_SPELLINGS[name] ??
+        romanise(
+            kana.replace(
+                /^.+?グン(?=.+(マチ|チョウ|ムラ|ソン)$)|(シ|ク|マチ|チョウ|ムラ|ソン)$/g,
+                "",
+            ),
+        ),
 });
 
 // What a station tells of how names are read around it, the surest first.

@@ -1,4 +1,4 @@
-// The Latin name of each prefecture.
+// The Latin name of each prefecture, in the order of their codes.
 export const PREFECTURES = new Map([
     ["北海道", "Hokkaido"],
     ["青森県", "Aomori"],

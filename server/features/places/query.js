@@ -3,7 +3,10 @@ import { PREFECTURES } from "./prefectures.js";
 
 // Words around a name that only narrow what kind of place it is.
 const KIND_WORDS = [
-    { pattern: /^jr|(駅前?|えき|eki|station|stn|sta)([東西南北]口|周辺)?$/g, kinds: ["station"] },
+    {
+        pattern: /^jr|(駅前?|えき|eki|stn?|stat?|statio?n?)([東西南北]口|周辺)?$/g,
+        kinds: ["station"],
+    },
     { pattern: /ward$/, kinds: ["ward"] },
     // Tokyo's wards call themselves cities in English.
     { pattern: /city$/, kinds: ["city", "ward"] },
