@@ -49,4 +49,6 @@ export default defineConfig([
         ignores: ["app/src/**", "app/device/**", "domain/**"],
         languageOptions: { globals: globals.node },
     },
+    // The generators install their own packages, and only when someone runs them.
+    { files: ["tools/**"], rules: { "import/no-unresolved": "off" } },
 ]);

@@ -3,7 +3,7 @@ import { soundOf, spellingOf } from "../../server/features/places/keys.js";
 import { addBustle, DISTRICT_BUSTLE } from "./bustle.js";
 import { placesNamed, readAddedPlaces, readList } from "./lists.js";
 import { municipalitiesOf } from "./municipalities.js";
-import { addReadings, spokenName } from "./readings.js";
+import { addReadings, addSpokenNames } from "./readings.js";
 import { readStations } from "./stations.js";
 
 const OUTPUT = new URL("../../server/features/places/places.generated.json", import.meta.url);
@@ -12,7 +12,7 @@ const keyOf = (name) => soundOf(name) || spellingOf(name);
 
 // Only aliases that find something which the two names do not.
 const usefulAliases = ({ name, nameLatin, aliases }) => {
-    const byKey = new Map([...aliases, spokenName(nameLatin)].map((text) => [keyOf(text), text]));
+    const byKey = new Map(aliases.map((text) => [keyOf(text), text]));
     for (const own of [name, nameLatin]) byKey.delete(keyOf(own));
     return [...byKey.values()];
 };
@@ -37,6 +37,8 @@ addBustle(stations);
 
 const districts = readAddedPlaces("districts", "district");
 for (const district of districts) district.bustle = DISTRICT_BUSTLE;
+
+addSpokenNames([...stations, ...districts]);
 
 const places = [...stations, ...districts, ...municipalitiesOf(stations)].sort(
     (a, b) => b.bustle - a.bustle,

@@ -131,5 +131,8 @@ export const addReadings = (stations) => {
 const loanwords = new Map(readList("loanwords").map(({ word, kana }) => [word, kana]));
 
 // Signs spell loanwords in English, which is not how someone typing kana spells them.
-export const spokenName = (nameLatin) =>
-    nameLatin.replace(/[a-z]+/gi, (word) => loanwords.get(word.toLowerCase()) ?? word);
+export const addSpokenNames = (places) => {
+    const spoken = (word) => loanwords.get(word.toLowerCase()) ?? word;
+    for (const { nameLatin, aliases } of places)
+        aliases.push(nameLatin.replace(/[a-z]+/gi, spoken));
+};
