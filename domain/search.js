@@ -8,6 +8,9 @@ export const WIDEST_RADIUS = 50;
 
 export const SORTS = ["distance", "newest", "budget"];
 
+// With no point to measure from, the newest come first. Within a budget band the same holds.
+export const isByDistance = ({ sort, lat }) => sort !== "newest" && lat !== undefined;
+
 // Totals are exact up to here; paging goes on past it.
 export const TOTAL_CAP = 1000;
 

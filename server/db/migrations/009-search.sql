@@ -44,7 +44,7 @@ CREATE INDEX searchTrending ON searchEntries (publishedAt, x, y, z) WHERE trendi
 
 -- Finds the entries that may hold a word, without reading them all.
 CREATE VIRTUAL TABLE searchTokens USING fts5 (
-    names, text,
+    nameTokens, textTokens,
     content = '', contentless_delete = 1, detail = column, tokenize = ascii, prefix = '1 2'
 );
 
@@ -65,16 +65,13 @@ CREATE TABLE searchCells (
     PRIMARY KEY (shift, cell)
 ) STRICT, WITHOUT ROWID;
 
--- The day leads, so that one search reads neighbouring pages however many days are on sale, and
--- it shares an integer with the restaurant, which SQLite compares fastest.
-CREATE INDEX slotsWithSeats ON slots ((unixepoch(day) << 16) + restaurantId, start, seatsLeft)
-WHERE onSale AND seatsLeft > 0;
-
--- SQLite has no procedures, so inserting into one of these two views stands for a call.
+-- SQLite has no procedures, so inserting into a view like these stands for a call.
 CREATE VIEW searchRefresh (restaurantId) AS SELECT NULL;
 CREATE VIEW searchRecount (place) AS SELECT NULL;
 
-CREATE TRIGGER searchRefreshes INSTEAD OF INSERT ON searchRefresh BEGIN
+CREATE TRIGGER searchRefreshes INSTEAD OF INSERT ON searchRefresh
+WHEN (SELECT status FROM restaurants WHERE id = new.restaurantId) = 'live'
+BEGIN
     INSERT INTO searchEntries
     SELECT id, searchPlace(lat, lng), searchGenreBits(genres), searchBand(budgetBand),
         onlineBooking, instantBooking, trending, publishedAt, lat, lng,
@@ -90,7 +87,7 @@ CREATE TRIGGER searchRefreshes INSTEAD OF INSERT ON searchRefresh BEGIN
             (nearestStation ->> 'name') || '駅', nearestStation ->> 'nameLatin', address,
             json((SELECT json_group_array(name) FROM courses WHERE restaurantId = r.id))
         ))
-    FROM restaurants r WHERE id = new.restaurantId AND status = 'live'
+    FROM restaurants r WHERE id = new.restaurantId
     ON CONFLICT DO UPDATE SET
         place = excluded.place, genreBits = excluded.genreBits, band = excluded.band,
         onlineBooking = excluded.onlineBooking, instantBooking = excluded.instantBooking,
@@ -114,7 +111,7 @@ CREATE TRIGGER searchRecounts INSTEAD OF INSERT ON searchRecount BEGIN
 END;
 
 CREATE TRIGGER searchEntryAdded AFTER INSERT ON searchEntries BEGIN
-    INSERT INTO searchTokens (rowid, names, text)
+    INSERT INTO searchTokens (rowid, nameTokens, textTokens)
     VALUES (new.id, searchTokensOf(new.names, 0), searchTokensOf(new.text, new.genreBits));
 
     INSERT INTO searchCells
@@ -131,7 +128,8 @@ CREATE TRIGGER searchEntryReworded AFTER UPDATE ON searchEntries
 WHEN (new.names, new.text, new.genreBits) <> (old.names, old.text, old.genreBits)
 BEGIN
     UPDATE searchTokens
-    SET names = searchTokensOf(new.names, 0), text = searchTokensOf(new.text, new.genreBits)
+    SET nameTokens = searchTokensOf(new.names, 0),
+        textTokens = searchTokensOf(new.text, new.genreBits)
     WHERE rowid = new.id;
 END;
 
@@ -179,3 +177,98 @@ CREATE TRIGGER searchSeesChangedCourse AFTER UPDATE ON courses
 BEGIN INSERT INTO searchRefresh VALUES (new.restaurantId); END;
 CREATE TRIGGER searchSeesRemovedCourse AFTER DELETE ON courses
 BEGIN INSERT INTO searchRefresh VALUES (old.restaurantId); END;
+
+-- Availability: a row for each dining day on which an entry has seats, in the order of day and
+-- then place, so that "Book now" reads one run of rows and hardly any slots.
+CREATE TABLE searchDays (
+    -- Days since 1970, above the 48 bits of the place.
+    dayPlace INTEGER NOT NULL,
+    id INTEGER NOT NULL,
+    instantBooking INTEGER NOT NULL,
+    genreBits INTEGER NOT NULL,
+    band INTEGER NOT NULL,
+    -- No slot has more seats left. Sales do not lower it.
+    mostSeats INTEGER NOT NULL,
+    -- A bit for each half hour in which a slot with at least this many seats left starts.
+    seats1 INTEGER NOT NULL,
+    seats2 INTEGER NOT NULL,
+    seats4 INTEGER NOT NULL,
+    seats6 INTEGER NOT NULL,
+    seats8 INTEGER NOT NULL,
+    lat REAL NOT NULL,
+    lng REAL NOT NULL,
+    x REAL NOT NULL,
+    y REAL NOT NULL,
+    z REAL NOT NULL,
+    publishedAt INTEGER NOT NULL,
+    PRIMARY KEY (dayPlace, id)
+) STRICT, WITHOUT ROWID;
+
+CREATE VIEW searchAddSlots (restaurantId, earliest, latest) AS SELECT NULL, NULL, NULL;
+CREATE VIEW searchRedoHalfHour (restaurantId, day, halfHour) AS SELECT NULL, NULL, NULL;
+CREATE VIEW searchRedoDays (restaurantId, formerPlace) AS SELECT NULL, NULL;
+
+CREATE TRIGGER searchAddsSlots INSTEAD OF INSERT ON searchAddSlots BEGIN
+    INSERT INTO searchDays
+    SELECT (unixepoch(day) / 86400 << 48) + place, id, instantBooking, genreBits, band, seats,
+        bit, bit * (seats >= 2), bit * (seats >= 4), bit * (seats >= 6), bit * (seats >= 8),
+        lat, lng, x, y, z, publishedAt
+    FROM searchEntries CROSS JOIN (
+        SELECT day, seatsLeft AS seats, 1 << (start / 1800000 % 48) AS bit FROM slots
+        WHERE restaurantId = new.restaurantId AND start BETWEEN new.earliest AND new.latest
+            AND onSale AND seatsLeft > 0
+    )
+    WHERE id = new.restaurantId AND onlineBooking
+    ON CONFLICT DO UPDATE SET
+        mostSeats = max(mostSeats, excluded.mostSeats), seats1 = seats1 | excluded.seats1,
+        seats2 = seats2 | excluded.seats2, seats4 = seats4 | excluded.seats4,
+        seats6 = seats6 | excluded.seats6, seats8 = seats8 | excluded.seats8;
+END;
+
+-- Several slots may share a half hour, so its bits are cleared and then set from those that remain.
+CREATE TRIGGER searchRedoesHalfHour INSTEAD OF INSERT ON searchRedoHalfHour BEGIN
+    UPDATE searchDays SET (seats1, seats2, seats4, seats6, seats8) = (
+        SELECT seats1 & kept, seats2 & kept, seats4 & kept, seats6 & kept, seats8 & kept
+        FROM (SELECT ~(1 << (new.halfHour % 48)) AS kept)
+    )
+    WHERE id = new.restaurantId AND dayPlace = (unixepoch(new.day) / 86400 << 48)
+        + (SELECT place FROM searchEntries WHERE id = new.restaurantId);
+
+    INSERT INTO searchAddSlots
+    VALUES (new.restaurantId, new.halfHour * 1800000, (new.halfHour + 1) * 1800000 - 1);
+
+    DELETE FROM searchDays
+    WHERE seats1 = 0 AND id = new.restaurantId AND dayPlace = (unixepoch(new.day) / 86400 << 48)
+        + (SELECT place FROM searchEntries WHERE id = new.restaurantId);
+END;
+
+CREATE TRIGGER searchRedoesDays INSTEAD OF INSERT ON searchRedoDays BEGIN
+    DELETE FROM searchDays WHERE id = new.restaurantId AND dayPlace IN (
+        SELECT (unixepoch(day) / 86400 << 48) + new.formerPlace FROM slots
+        WHERE restaurantId = new.restaurantId AND new.formerPlace IS NOT NULL
+    );
+    INSERT INTO searchAddSlots VALUES (new.restaurantId, 0, 1 << 62);
+END;
+
+CREATE TRIGGER searchDaysFollowNewEntry AFTER INSERT ON searchEntries
+BEGIN INSERT INTO searchRedoDays VALUES (new.id, NULL); END;
+
+CREATE TRIGGER searchDaysFollowChangedEntry AFTER UPDATE ON searchEntries
+WHEN (new.lat, new.lng, new.genreBits, new.band, new.publishedAt)
+        <> (old.lat, old.lng, old.genreBits, old.band, old.publishedAt)
+    OR (new.onlineBooking, new.instantBooking) <> (old.onlineBooking, old.instantBooking)
+BEGIN INSERT INTO searchRedoDays VALUES (new.id, old.place); END;
+
+CREATE TRIGGER searchDaysFollowRemovedEntry AFTER DELETE ON searchEntries
+BEGIN INSERT INTO searchRedoDays VALUES (old.id, old.place); END;
+
+CREATE TRIGGER searchSeesNewSlot AFTER INSERT ON slots
+BEGIN INSERT INTO searchAddSlots VALUES (new.restaurantId, new.start, new.start); END;
+
+-- A slot keeps its restaurant and its start for life.
+CREATE TRIGGER searchSeesChangedSlot AFTER UPDATE ON slots
+WHEN new.onSale * new.seatsLeft <> old.onSale * old.seatsLeft
+BEGIN INSERT INTO searchRedoHalfHour VALUES (old.restaurantId, old.day, old.start / 1800000); END;
+
+CREATE TRIGGER searchSeesRemovedSlot AFTER DELETE ON slots
+BEGIN INSERT INTO searchRedoHalfHour VALUES (old.restaurantId, old.day, old.start / 1800000); END;

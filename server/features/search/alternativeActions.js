@@ -3,7 +3,7 @@ import { addDays, japanDate } from "@soraseki/domain/time.js";
 import { criteriaOf } from "./criteria.js";
 import { totalOf } from "./listActions.js";
 import { countUpToCap } from "./listSql.js";
-import { sourceFor } from "./sourceSql.js";
+import { sourcesFor } from "./sourceSql.js";
 
 const RADII = [...RADIUS_CHOICES, 10, 25, WIDEST_RADIUS];
 
@@ -48,11 +48,13 @@ const lastResorts = (query) =>
 export const listAlternatives = (db, query, now) => {
     const countWith = (change) => {
         const criteria = criteriaOf(changed(query, change), now);
-        return countUpToCap(db, sourceFor(db, criteria), criteria)[0].count;
+        return countUpToCap(db, sourcesFor(db, criteria))[0].count;
     };
     const countNow = countWith({});
 
     const firstThatHelps = (group) => {
+        // If the largest change finds no more, none of the smaller ones will.
+        if (group.length > 1 && countWith(group.at(-1).change) <= countNow) return [];
         for (const alternative of group) {
             const count = countWith(alternative.change);
             if (count > countNow) return [{ ...alternative, ...totalOf(count) }];

@@ -3,27 +3,32 @@ import { TIMES_ON_A_CARD } from "@soraseki/domain/search.js";
 import { photoUrls } from "../../services/photoUrls.js";
 import { COVER } from "../restaurants/sql.js";
 import { composed } from "./composeSql.js";
-import { bookableSlotsSql } from "./filterSql.js";
 import { isOpenSql } from "./hoursSql.js";
+import { bookableSlotsSql } from "./visitSql.js";
 
-const bestSlotsSql = (bind, window, party) => `json((
-    SELECT json_group_array(json_array(id, start)) FROM (
-        SELECT id, start FROM ${bookableSlotsSql(bind, window, party)} AND e.onlineBooking
-        ORDER BY abs(start - ${bind(window.wanted)}), start LIMIT ${TIMES_ON_A_CARD}
-    )
-))`;
+// The card of the restaurant `r`. `tests` is the SQL that reads its hours and slots.
+export const cardColumnsSql = (bind, { localTime, visitDate, visit }, tests) => {
+    const bestSlotsIn = (window) => `json((
+        SELECT json_group_array(json_array(id, start)) FROM (
+            SELECT id, start
+            FROM ${tests.bookableSlotsSql(bind, window, visit.party)} AND r.onlineBooking
+            ORDER BY abs(start - ${bind(window.wanted)}), start LIMIT ${TIMES_ON_A_CARD}
+        )
+    ))`;
+    return `r.id, r.name, r.nameLatin, r.genres, r.budgetBand, r.lat, r.lng,
+        r.onlineBooking, r.instantBooking, r.nearestStation, ${COVER} AS cover,
+        EXISTS (
+            SELECT 1 FROM coupons
+            WHERE restaurantId = r.id AND ${bind(visitDate)} BETWEEN validFrom AND validTo
+                AND active AND NOT hidden
+        ) AS hasCoupon,
+        ${tests.isOpenSql(bind, localTime)} AS openNow,
+        json_array(${visit?.slotWindows.map(bestSlotsIn) ?? ""}) AS slots`;
+};
 
 const cardRows = composed(
-    (bind, ids, { localTime, visitDate, visit }) => `
-        SELECT r.id, r.name, r.nameLatin, r.genres, r.budgetBand, r.lat, r.lng,
-            r.onlineBooking, r.instantBooking, r.nearestStation, ${COVER} AS cover,
-            EXISTS (
-                SELECT 1 FROM coupons
-                WHERE restaurantId = r.id AND ${bind(visitDate)} BETWEEN validFrom AND validTo
-                    AND active AND NOT hidden
-            ) AS hasCoupon,
-            ${isOpenSql(bind, localTime)} AS openNow,
-            json_array(${visit?.slotWindows.map((window) => bestSlotsSql(bind, window, visit.party)) ?? ""}) AS slots
+    (bind, ids, criteria) => `
+        SELECT ${cardColumnsSql(bind, criteria, { bookableSlotsSql, isOpenSql })}
         FROM json_each(${bind(JSON.stringify(ids))}) wanted
             CROSS JOIN searchEntries e ON e.id = wanted.value
             CROSS JOIN restaurants r ON r.id = e.id

@@ -1,9 +1,9 @@
 // The one WHERE clause behind lists, counts, suggestions and the map. It calls the entry `e`.
 import { EARTH_RADIUS_METERS, radians } from "@soraseki/domain/geo.js";
-import { MINUTE, wallClock } from "@soraseki/domain/time.js";
 import { allOf, anyOf } from "./composeSql.js";
 import { isOpenSql } from "./hoursSql.js";
 import { genreBitsOf } from "./traits.js";
+import { suitsVisitSql } from "./visitSql.js";
 
 export const HALF_WAY_ROUND = Math.PI * EARTH_RADIUS_METERS;
 
@@ -30,25 +30,7 @@ const hasGenreSql = (bind, genres) =>
     genres.length > 0 && `e.genreBits & ${bind(genreBitsOf(genres))}`;
 
 const hasWordSql = (bind, { text, genres, column }) =>
-    anyOf([hasGenreSql(bind, genres), `instr(e.${column}, ${bind(text)})`]);
-
-// The entry's slots that the party can book in one window, for a FROM clause.
-export const bookableSlotsSql = (bind, { day, earliest, latest }, party) => `
-    slots INDEXED BY slotsWithSeats
-    WHERE (unixepoch(day) << 16) + restaurantId = (unixepoch(${bind(day)}) << 16) + e.id
-        AND start BETWEEN ${bind(BigInt(earliest))} AND ${bind(BigInt(latest))}
-        AND onSale AND seatsLeft > 0 AND seatsLeft >= ${bind(BigInt(party))}`;
-
-const suitsVisitSql = (bind, { party, slotWindows, phoneWindows }) => {
-    const hasSlot = slotWindows.map(
-        (window) => `EXISTS (SELECT 1 FROM ${bookableSlotsSql(bind, window, party)})`,
-    );
-    const isOpen = phoneWindows.map(({ earliest, latest }) => {
-        const minutes = Math.floor(latest / MINUTE) - Math.floor(earliest / MINUTE);
-        return isOpenSql(bind, wallClock(earliest), minutes);
-    });
-    return `CASE WHEN e.onlineBooking THEN ${anyOf(hasSlot)} WHEN ${anyOf(isOpen)} THEN true END`;
-};
+    anyOf([hasGenreSql(bind, genres), `instr(${column}, ${bind(text)})`]);
 
 // SQLite tests these in order, so the cheap ones come first.
 export const filterSql = (bind, criteria) => {

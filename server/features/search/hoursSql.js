@@ -29,10 +29,10 @@ export const isOpenSql = (bind, { date, time }, minutes = 0) => {
         const last = characterOf(weekday, Math.min(from + minutes, MINUTES_A_WEEKDAY - 1));
 
         // A period overlaps the span if it holds the span's first minute, or has an end in it.
-        const overlaps = [`${bind(first)} GLOB e.hours`];
-        if (minutes > 0) overlaps.push(`e.hours GLOB '*[' || ${bind(`${first}-${last}`)} || ']*'`);
+        const overlaps = [`${bind(first)} GLOB hours`];
+        if (minutes > 0) overlaps.push(`hours GLOB '*[' || ${bind(`${first}-${last}`)} || ']*'`);
         return `(${overlaps.join(" OR ")})
-            AND (e.closedDates = '' OR NOT instr(e.closedDates, ${bind(openedOn)}))`;
+            AND (closedDates = '' OR NOT instr(closedDates, ${bind(openedOn)}))`;
     });
     return `(${byOpeningDate.join(" OR ")})`;
 };

@@ -1,10 +1,10 @@
-import { SORTS, TOTAL_CAP } from "@soraseki/domain/search.js";
+import { isByDistance, SORTS, TOTAL_CAP } from "@soraseki/domain/search.js";
 import { keywordsOf, searchableText } from "@soraseki/domain/searchText.js";
 import { cardsOf } from "./cards.js";
 import { criteriaOf } from "./criteria.js";
 import * as sql from "./listSql.js";
 import { rankedPage } from "./ranking.js";
-import { sourceFor } from "./sourceSql.js";
+import { sourcesFor } from "./sourceSql.js";
 
 const CARDS_IN_CAROUSEL = 10;
 const RESTAURANTS_SUGGESTED = 5;
@@ -21,12 +21,14 @@ export const listRestaurants = (db, query, now) => {
     const criteria = criteriaOf(query, now);
     const page = {
         byBand: sort === "budget",
-        byDistance: sort !== "newest" && Boolean(criteria.origin),
+        byDistance: isByDistance(query),
         after: cursor && { band: cursor[1], rank: cursor[2], tie: cursor[3] },
         rows: limit + 1,
     };
-    const [{ count }, ...sorted] = sql.countAndPage(db, sourceFor(db, criteria), criteria, page);
-    const keys = count > TOTAL_CAP ? rankedPage(db, criteria, page) : sorted;
+    const sorted = sql.countAndPage(db, sourcesFor(db, criteria), criteria.origin, page);
+    const [{ count }] = sorted;
+    const keys =
+        count > TOTAL_CAP ? rankedPage(db, criteria, page) : sorted.filter(({ tie }) => tie);
     const last = keys.length > limit && keys[limit - 1];
     return {
         items: cardsOf(db, idsOf(keys.slice(0, limit)), criteria),

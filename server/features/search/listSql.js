@@ -1,55 +1,53 @@
 // Every list is in the order of (band, rank, tie), which is also its cursor. The band is 0
 // unless the sort is by budget, and the rank is the distance or else the age.
 import { TOTAL_CAP } from "@soraseki/domain/search.js";
-import { allOf, composed, limitSql } from "./composeSql.js";
-import { chordSql, filterSql } from "./filterSql.js";
+import { composed, limitSql } from "./composeSql.js";
+import { chordSql } from "./filterSql.js";
 import { byAge, inCircle, withTokens } from "./sourceSql.js";
+
+const UP_TO_CAP = `LIMIT ${TOTAL_CAP + 1}`;
 
 const BY_AGE = "-e.publishedAt AS rank, -e.id AS tie";
 
-const byDistanceSql = (bind, { origin }) => `${chordSql(bind, origin)} AS rank, e.id AS tie`;
+const byDistanceSql = (bind, origin) => `${chordSql(bind, origin)} AS rank, e.id AS tie`;
 
-const matchesUpToCap = (bind, source, criteria) =>
-    `FROM ${source(bind)} WHERE ${filterSql(bind, criteria)} LIMIT ${TOTAL_CAP + 1}`;
+const selectSql = (bind, columns, sources) =>
+    sources.map((source) => `SELECT ${columns} FROM ${source(bind)}`).join(" UNION ALL ");
 
 export const countUpToCap = composed(
-    (bind, source, criteria) =>
-        `SELECT count(*) AS count FROM (SELECT 1 ${matchesUpToCap(bind, source, criteria)})`,
+    (bind, sources) =>
+        `SELECT count(*) AS count FROM (${selectSql(bind, "1", sources)} ${UP_TO_CAP})`,
 );
 
-// One pass gives a first row with the count, then the page. Past the cap, the page is only that
-// of the matches which the pass came across.
-export const countAndPage = composed(
-    (bind, source, criteria, { byBand, byDistance, after, rows }) => `
-        WITH matches AS MATERIALIZED (
-            SELECT ${byBand ? "e.band" : "0"} AS band,
-                ${byDistance ? byDistanceSql(bind, criteria) : BY_AGE}
-            ${matchesUpToCap(bind, source, criteria)}
+// One pass gives the count and, unless that is past the cap, the page. Each row has the count,
+// and a page of nothing is one row of nulls.
+export const countAndPage = composed((bind, sources, origin, page) => {
+    const { byBand, byDistance, after, rows } = page;
+    const key = `${byBand ? "e.band" : "0"} AS band,
+        ${byDistance ? byDistanceSql(bind, origin) : BY_AGE}`;
+    const cursor = after && [after.band, after.rank, after.tie].map(bind);
+    return `
+        WITH matches AS MATERIALIZED (${selectSql(bind, key, sources)} ${UP_TO_CAP}),
+            total AS (SELECT count(*) AS count FROM matches)
+        SELECT * FROM total LEFT JOIN (
+            SELECT * FROM matches ${after ? `WHERE (band, rank, tie) > (${cursor})` : ""}
+            ORDER BY band, rank, tie
+            LIMIT (SELECT iif(count > ${TOTAL_CAP}, 0, ${bind(rows)}) FROM total)
         )
-        SELECT count(*) AS count, NULL AS band, NULL AS rank, NULL AS tie FROM matches
-        UNION ALL
-        SELECT NULL, band, rank, tie FROM matches
-        WHERE ${allOf([after && `(band, rank, tie) > (${[after.band, after.rank, after.tie].map(bind)})`])}
-        ORDER BY band, rank, tie ${limitSql(bind, rows + 1)}`,
-);
+        ORDER BY band, rank, tie`;
+});
 
 export const nearestInCircle = composed(
     (bind, criteria, { after, rows }) => `
-        SELECT ${byDistanceSql(bind, criteria)} FROM ${inCircle(criteria)(bind)}
-        WHERE ${allOf([
-            after && `(rank, tie) > (${bind(after.rank)}, ${bind(after.tie)})`,
-            filterSql(bind, criteria),
-        ])}
+        SELECT * FROM (${selectSql(bind, byDistanceSql(bind, criteria.origin), inCircle(criteria))})
+        ${after ? `WHERE (rank, tie) > (${bind(after.rank)}, ${bind(after.tie)})` : ""}
         ORDER BY rank, tie ${limitSql(bind, rows)}`,
 );
 
 export const newest = composed(
     (bind, criteria, { after, rows }) => `
-        SELECT ${BY_AGE} FROM ${byAge()}
-        WHERE ${allOf([
-            after && `(e.publishedAt, e.id) < (${bind(-after.rank)}, ${bind(-after.tie)})`,
-            filterSql(bind, criteria),
-        ])}
+        ${selectSql(bind, BY_AGE, byAge(criteria))}
+        ${after ? `AND (e.publishedAt, e.id) < (${bind(-after.rank)}, ${bind(-after.tie)})` : ""}
         ORDER BY e.publishedAt DESC, e.id DESC ${limitSql(bind, rows)}`,
 );
 
@@ -57,8 +55,7 @@ export const newest = composed(
 export const bestNamed = composed((bind, criteria, { text, rows }) => {
     const [lines, start] = ["char(10) || names || char(10)", `char(10) || ${bind(text)}`];
     return `
-        SELECT id
-        FROM (SELECT e.id, e.names ${matchesUpToCap(bind, withTokens(criteria.words), criteria)})
+        SELECT id FROM (${selectSql(bind, "e.id, names", withTokens(criteria))} ${UP_TO_CAP})
         ORDER BY NOT instr(${lines}, ${start} || char(10)), NOT instr(${lines}, ${start}), id
         ${limitSql(bind, rows)}`;
 });

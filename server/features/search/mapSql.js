@@ -1,25 +1,32 @@
 import { all, value } from "../../db/statements.js";
 import { composed } from "./composeSql.js";
-import { filterSql } from "./filterSql.js";
 import { inCells } from "./sourceSql.js";
 
-// Read cell by cell, the entries arrive in groups already and need no sorting.
-export const groupMatches = composed(
-    (bind, grid, criteria, shortlist) => `
-        SELECT e.place >> ${bind(grid.shift)} AS number, count(*) AS count, e.id AS anyId,
-            sum(e.lat) AS latSum, sum(e.lng) AS lngSum,
-            max(e.lat) AS north, min(e.lat) AS south, max(e.lng) AS east, min(e.lng) AS west
-        FROM ${(shortlist ?? inCells(grid, criteria))(bind)}
-        WHERE ${filterSql(bind, criteria)}
-        GROUP BY ${shortlist ? "number" : "cell.rowid"}`,
-);
+export const GROUP_COLUMNS = `
+    count(*) AS count, e.id AS anyId,
+    sum(e.lat) AS latSum, sum(e.lng) AS lngSum,
+    max(e.lat) AS north, min(e.lat) AS south, max(e.lng) AS east, min(e.lng) AS west`;
+
+const JOINED_GROUPS = `
+    sum(count) AS count, anyId, sum(latSum) AS latSum, sum(lngSum) AS lngSum,
+    max(north) AS north, min(south) AS south, max(east) AS east, min(west) AS west`;
+
+// Read cell by cell, matches arrive in groups already and need no sorting. Each source gives
+// its own group for a cell.
+export const groupMatches = composed((bind, grid, criteria, shortlist) => {
+    const groups = (shortlist ?? inCells(grid, criteria)).map(
+        (source) => `
+            SELECT ${shortlist ? `e.place >> ${bind(grid.shift)}` : "cell.value"} AS number,
+                ${GROUP_COLUMNS}
+            FROM ${source(bind)} GROUP BY ${shortlist ? "number" : "cell.rowid"}`,
+    );
+    return `SELECT number, ${JOINED_GROUPS} FROM (${groups.join(" UNION ALL ")}) GROUP BY number`;
+});
 
 export const largestSummedShift = value("SELECT max(shift) FROM searchCellSizes WHERE shift <= ?");
 
 export const groupSummedCells = all(`
-    SELECT wanted.value AS number, sum(count) AS count, anyId,
-        sum(latSum) AS latSum, sum(lngSum) AS lngSum,
-        max(north) AS north, min(south) AS south, max(east) AS east, min(west) AS west
+    SELECT wanted.value AS number, ${JOINED_GROUPS}
     FROM json_each(:cells) wanted CROSS JOIN searchCells
     WHERE shift = :summedShift
         AND cell >= wanted.value << (:shift - :summedShift)

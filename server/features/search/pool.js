@@ -5,9 +5,9 @@ const MOST_THREADS = 4;
 
 // Searches run on threads of their own, so that no booking waits behind one. A core is left for
 // the main thread, and no thread starts before the first search.
-export const createSearchPool = ({ db, clock }) => {
+export const createSearchPool = ({ db, clock }, worker = new URL("worker.js", import.meta.url)) => {
     const pool = new Piscina({
-        filename: new URL("worker.js", import.meta.url).href,
+        filename: worker.href,
         workerData: { databaseFile: db.name },
         minThreads: 0,
         maxThreads: Math.min(Math.max(availableParallelism() - 1, 1), MOST_THREADS),

@@ -5,7 +5,7 @@ import {
     searchSort,
     viewpointSchema,
 } from "@soraseki/domain/schemas/search.js";
-import { DEFAULT_RADIUS, SORTS } from "@soraseki/domain/search.js";
+import { DEFAULT_RADIUS, isByDistance, SORTS } from "@soraseki/domain/search.js";
 import { z } from "zod";
 import { pageQuery } from "../../http/paging.js";
 
@@ -13,7 +13,14 @@ const GIVEN_TOGETHER = [["lat", "lng"], Object.keys(boundsSchema.shape)];
 
 const southOfNorth = saying("Must be at most north", "north以下にしてください");
 
-const sameSort = saying("This cursor belongs to another sort", "別の並び順のカーソルは使えません");
+const sameSearch = saying(
+    "This cursor belongs to another search",
+    "別の検索のカーソルは使えません",
+);
+
+// The last part of a cursor is an id, which is negative in a list by age.
+const suitsCursor = ({ cursor: [sortNumber, , , tie], sort, lat }) =>
+    SORTS[sortNumber] === sort && tie > 0 === isByDistance({ sort, lat });
 
 // Blank parameters count as left out, and a repeated one as a list.
 const tidy = (query) =>
@@ -31,7 +38,7 @@ const checkTogether = (query, context) => {
         if (missing.length < names.length) missing.forEach((name) => refuse(name, required));
     }
     if (query.south > query.north) refuse("south", southOfNorth);
-    if (query.cursor && SORTS[query.cursor[0]] !== query.sort) refuse("cursor", sameSort);
+    if (query.cursor && !suitsCursor(query)) refuse("cursor", sameSearch);
 };
 
 const queryOf = (schema) => z.preprocess(tidy, schema.superRefine(checkTogether));

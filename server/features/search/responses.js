@@ -3,6 +3,7 @@
 import { BUDGET_BANDS } from "@soraseki/domain/budget.js";
 import { z } from "zod";
 import { listOf } from "../../http/paging.js";
+import { placeResponse } from "../places/responses.js";
 import { pictureResponse } from "../restaurants/responses.js";
 
 const point = { lat: z.number(), lng: z.number() };
@@ -44,6 +45,7 @@ export const homeResponse = z.object({ trending: z.array(card), newest: z.array(
 export const mapResponse = z.object({ pins: z.array(pin), clusters: z.array(cluster) });
 
 export const suggestionsResponse = z.object({
+    places: z.array(placeResponse),
     genres: z.array(genre),
     restaurants: z.array(card),
 });

@@ -1,8 +1,13 @@
-import { GENRES } from "@soraseki/domain/genres.js";
+import { genreOf, GENRES } from "@soraseki/domain/genres.js";
+import { genresSuggestedBy } from "@soraseki/domain/searchText.js";
 import { wholeList } from "../../http/paging.js";
+import { searchPlaces } from "../places/actions.js";
 import { createSearchPool } from "./pool.js";
-import { homeQuery, listQuery, mapQuery } from "./requests.js";
+import { homeQuery, listQuery, mapQuery, suggestionsQuery } from "./requests.js";
 import * as responses from "./responses.js";
+
+const PLACES_SUGGESTED = 5;
+const GENRES_SUGGESTED = 3;
 
 export default async (app) => {
     const pool = createSearchPool(app.context);
@@ -50,5 +55,17 @@ export default async (app) => {
         querystring: mapQuery,
         returns: responses.mapResponse,
         handle: answerWith("showMap"),
+    });
+
+    app.endpoint("GET /suggestions", {
+        summary: "Places, genres and restaurants for what has been typed so far",
+        access: "public",
+        querystring: suggestionsQuery,
+        returns: responses.suggestionsResponse,
+        handle: async ({ query }) => ({
+            places: searchPlaces(query.q, PLACES_SUGGESTED),
+            genres: genresSuggestedBy(query.q).slice(0, GENRES_SUGGESTED).map(genreOf),
+            restaurants: JSON.parse(await pool.answer("suggestRestaurants", query)),
+        }),
     });
 };

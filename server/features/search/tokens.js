@@ -33,6 +33,6 @@ export const tokenQuery = (words) =>
     words
         .map(({ text, genres, column }) => {
             const choices = [holding(text), ...genres.map((slug) => `"${genreToken(slug)}"`)];
-            return `${column === "text" ? "" : `${column} : `}(${choices.join(" OR ")})`;
+            return `${column === "text" ? "" : "nameTokens : "}(${choices.join(" OR ")})`;
         })
         .join(" AND ");
