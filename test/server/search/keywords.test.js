@@ -1,0 +1,63 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { suggestionsResponse } from "@soraseki/server/features/search/responses.js";
+import { TOKYO_STATION } from "../../support/givens.js";
+import { namesOf, startSearching } from "./searching.js";
+
+const GRILL = "炭火焼肉まるやま新宿店";
+const SUSHI = "鮨 さいとう";
+const NOODLES = "ラーメン一番";
+const SIGNS = '100% "Joe\'s" a_b*';
+
+const FOUND_BY = [
+    [
+        GRILL,
+        ["焼肉", "やきにく", "yakiniku", "ＹＡＫＩＮＩＫＵ", "マルヤマ", "新宿　焼肉", "飲み放題"],
+    ],
+    [SUSHI, ["鮨", "鮨さいとう", "市ヶ谷", "市ケ谷駅", "Ichigaya Station", "saito", "２ー１４"]],
+    [NOODLES, ["ﾗｰﾒﾝ", "らーめん", "いちばん"]],
+    [SIGNS, ["%", "_", '"', "*", "joe’s", "bar"]],
+    [undefined, ["焼肉 渋谷", "ま%ま", "ま_や", "まる*", "鮨 OR 焼肉", "店東京", "\\", "'; --"]],
+];
+
+test("every word must occur in the names, genres, courses, station or address", async (t) => {
+    const { given, names } = startSearching(t);
+    given.course(given.restaurant({ name: GRILL, genres: ["yakiniku"] }), { name: "飲み放題付き" });
+    given.restaurant({
+        name: SUSHI,
+        nameLatin: "Saitō",
+        address: "千代田区五番町2−14",
+        nearestStation: { name: "市ケ谷", nameLatin: "Ichigaya" },
+    });
+    given.restaurant({ name: NOODLES, nameKana: "ラーメンイチバン" });
+    given.restaurant({ name: SIGNS, genres: ["bar"] });
+
+    for (const [name, keywords] of FOUND_BY) {
+        for (const q of keywords) {
+            await t.test(`${q} finds ${name ?? "nothing"}`, async () => {
+                assert.deepEqual(await names({ q }), name ? [name] : []);
+                assert.deepEqual(await names({ q, ...TOKYO_STATION }), name ? [name] : []);
+            });
+        }
+    }
+});
+
+test("the search bar suggests places, genres, and restaurants by name", async (t) => {
+    const { get, given } = startSearching(t);
+    for (const name of [GRILL, "まるやま食堂", "まるやま"]) given.restaurant({ name });
+    given.restaurant({ name: "Elsewhere", address: "新宿区まるやま町" });
+    const suggest = async (q) => suggestionsResponse.parse(await get("/suggestions", { q }));
+
+    const { places, restaurants } = await suggest("新宿");
+    assert.deepEqual([places[0].name, namesOf(restaurants)], ["新宿", [GRILL]]);
+    assert.deepEqual(namesOf((await suggest("ﾏﾙﾔﾏ")).restaurants), [
+        "まるやま",
+        "まるやま食堂",
+        GRILL,
+    ]);
+    assert.deepEqual(
+        (await suggest("yaki")).genres.map(({ slug }) => slug),
+        ["yakiniku", "yakitori", "sukiyaki"],
+    );
+    assert.deepEqual((await suggest(" ")).restaurants, []);
+});
