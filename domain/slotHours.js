@@ -19,7 +19,7 @@ export const coverageOf = (hours) => {
     return (instant) => openings.some(({ opens, length }) => sinceInWeek(opens, instant) < length);
 };
 
-export const isOpenOnDiningDay = ({ hours, closedDates }, date) => {
+export const isOpenOnDiningDay = ({ hours, closedDates = [] }, date) => {
     if (closedDates.includes(date)) return false;
     const { from } = diningDaySpan(date);
     return openingsOf(hours).some(

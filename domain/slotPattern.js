@@ -2,9 +2,9 @@
 // stayMinutes, intervalMinutes}. Its weekdays are dining days: Friday's 01:00 is on Friday night.
 import { LIMITS } from "./limits.js";
 import { shareRoom } from "./room.js";
-import { DAY, diningDaySpan, diningInstant, MINUTE } from "./time.js";
+import { DAY, diningDaySpan, diningInstant, MINUTE, minutesOf } from "./time.js";
 
-export const WEEK = 7 * DAY;
+const WEEK = 7 * DAY;
 
 // The pattern is laid out on one real week, from this Sunday, and repeated from there.
 export const MODEL_SUNDAY = "2023-01-01";
@@ -17,12 +17,18 @@ export const sinceInWeek = (moment, instant) => modulo(instant - moment, WEEK);
 
 const inModelWeek = (instant) => MODEL_WEEK_OPENS + sinceInWeek(MODEL_WEEK_OPENS, instant);
 
-// From first to last seating on each of its days. A last seating that reads earlier than the
-// first is on the next day.
-const runsOf = ({ weekdays, firstSeating, lastSeating }) => {
-    const first = diningInstant(MODEL_SUNDAY, firstSeating);
-    const length = modulo(diningInstant(MODEL_SUNDAY, lastSeating) - first, DAY);
-    return weekdays.map((weekday) => ({ first: first + weekday * DAY, length }));
+// From first to last seating. A last seating that reads earlier than the first is on the next day.
+export const seatingSpread = ({ firstSeating, lastSeating }) =>
+    modulo((minutesOf(lastSeating) - minutesOf(firstSeating)) * MINUTE, DAY);
+
+const runsOf = (sitting) => {
+    const onSunday = diningInstant(MODEL_SUNDAY, sitting.firstSeating);
+    const length = seatingSpread(sitting);
+    return sitting.weekdays.map((weekday) => ({
+        weekday,
+        first: onSunday + weekday * DAY,
+        length,
+    }));
 };
 
 const beginsDuring = (run, other) => sinceInWeek(other.first, run.first) <= other.length;
@@ -34,20 +40,19 @@ export const sittingsClash = (a, b) =>
 
 const seatingsOf = (sitting, sittingIndex) => {
     const interval = sitting.intervalMinutes * MINUTE;
-    return runsOf(sitting).flatMap(({ first, length }) =>
+    return runsOf(sitting).flatMap(({ weekday, first, length }) =>
         Array.from({ length: Math.floor(length / interval) + 1 }, (_, turn) => ({
             start: inModelWeek(first + turn * interval),
             stayMinutes: sitting.stayMinutes,
             sittingIndex,
+            weekday,
         })),
     );
 };
 
-// The model week's slots in order, each {start, stayMinutes, seats, sittingIndex}.
-export const planWeek = ({ roomSeats, sittings }) => {
-    const seatings = sittings.flatMap(seatingsOf).sort((a, b) => a.start - b.start);
-    return shareRoom(roomSeats, seatings, WEEK).filter(({ seats }) => seats > 0);
-};
+// The model week's slots, each {start, stayMinutes, seats, sittingIndex, weekday}.
+export const planWeek = ({ roomSeats, sittings }) =>
+    shareRoom(roomSeats, sittings.flatMap(seatingsOf), WEEK).filter(({ seats }) => seats > 0);
 
 // A planned week's slots that start in a span of real time.
 export const repeatWeek = (week, { from, until }) => {
@@ -58,7 +63,7 @@ export const repeatWeek = (week, { from, until }) => {
             if (start >= from && start < until) slots.push({ start, stayMinutes, seats });
         }
     }
-    return slots;
+    return slots.sort((a, b) => a.start - b.start);
 };
 
 // How long guests who arrive at any instant stay: as long as those of the nearest seating.

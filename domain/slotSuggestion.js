@@ -7,13 +7,11 @@ const INTERVAL = 30 * MINUTE;
 const DINNER_BEGINS = "17:00";
 const [LUNCH_STAY, DINNER_STAY] = [HOUR, 2 * HOUR];
 
-export const USUAL_DINNER = {
-    weekdays: [0, 1, 2, 3, 4, 5, 6],
-    firstSeating: "18:00",
-    lastSeating: "21:00",
-    stayMinutes: DINNER_STAY / MINUTE,
-    intervalMinutes: INTERVAL / MINUTE,
-};
+// For a restaurant that has not entered its own yet.
+const USUAL_HOURS = Array.from({ length: 7 }, (_, weekday) => [
+    { weekday, opens: "11:30", closes: "14:00" },
+    { weekday, opens: "18:00", closes: "23:00" },
+]).flat();
 
 const sittingOf = (first, latest, stay) => {
     const turns = Math.max(0, Math.floor((latest - first) / INTERVAL));
@@ -40,22 +38,32 @@ const sittingsDuring = ({ opens, length }) => {
     return [lunchUntil(dinner), dinnerFrom(dinner)];
 };
 
+const fitsBeside = (sittings) => (sitting) =>
+    !sittings.some((other) => sittingsClash(other, sitting));
+
 // Days with the same times share a sitting.
-export const suggestPattern = (hours, { roomSeats }) => {
+const sittingsFor = (hours) => {
     const byTimes = new Map();
     for (const { weekday, ...times } of openingsOf(hours).flatMap(sittingsDuring)) {
         const key = JSON.stringify(times);
-        const weekdays = [...(byTimes.get(key)?.weekdays ?? []), weekday].sort();
+        const weekdays = [...new Set(byTimes.get(key)?.weekdays).add(weekday)].sort();
         byTimes.set(key, { weekdays, ...times });
     }
 
     const sittings = [];
     for (const key of [...byTimes.keys()].sort()) {
-        const sitting = byTimes.get(key);
-        if (!sittings.some((earlier) => sittingsClash(earlier, sitting))) sittings.push(sitting);
+        if (fitsBeside(sittings)(byTimes.get(key))) sittings.push(byTimes.get(key));
     }
-    return {
-        roomSeats,
-        sittings: sittings.length > 0 ? sittings.slice(0, LIMITS.sittings) : [USUAL_DINNER],
-    };
+    return sittings.slice(0, LIMITS.sittings);
+};
+
+export const suggestPattern = (hours, { roomSeats }) => ({
+    roomSeats,
+    sittings: sittingsFor(hours.length > 0 ? hours : USUAL_HOURS),
+});
+
+// One more sitting, clear of those that a pattern has if any suggestion is.
+export const suggestSitting = (hours, sittings) => {
+    const candidates = [hours, USUAL_HOURS].flatMap(sittingsFor);
+    return candidates.find(fitsBeside(sittings)) ?? { ...candidates[0], weekdays: [] };
 };

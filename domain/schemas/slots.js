@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits.js";
 import { sittingsClash } from "../slotPattern.js";
+import { diningInstant, japanTime } from "../time.js";
 import { integer, timeOfDay } from "./fields.js";
 import { saying } from "./issues.js";
 
@@ -8,7 +9,25 @@ export const STAY_MINUTES = { min: 15, max: 360 };
 
 export const slotSeats = integer(0, LIMITS.slotSeats);
 
-export const newSlotSchema = z.object({ time: timeOfDay, seatsTotal: slotSeats });
+export const slotSeatsSchema = z.object({ seatsTotal: slotSeats });
+
+// The API sets the seats of a start that exists, which someone adding a slot would not expect. The
+// exception is one that the hours took off sale: adding it by hand is how to sell it anyway.
+export const newSlotSchema = ({ date, slots }, now) =>
+    slotSeatsSchema.extend({
+        time: timeOfDay
+            .refine(
+                (time) => diningInstant(date, time) > now,
+                saying("That time has already passed", "この時刻はすでに過ぎています"),
+            )
+            .refine(
+                (time) =>
+                    slots.every(
+                        (slot) => slot.outsideHours || japanTime(Date.parse(slot.start)) !== time,
+                    ),
+                saying("There is already a slot at that time", "この時刻の枠はすでにあります"),
+            ),
+    });
 
 const minutes = integer(STAY_MINUTES.min, STAY_MINUTES.max);
 

@@ -1,4 +1,3 @@
-import { bookableWindow } from "@soraseki/domain/bookable.js";
 import { diningDaySpan } from "@soraseki/domain/time.js";
 import { inTransaction } from "../../db/statements.js";
 import { scheduleOf } from "../restaurants/actions.js";
@@ -7,7 +6,7 @@ import { fillDays, takeOverDay } from "./fillActions.js";
 import { bookingsCutOff } from "./hoursActions.js";
 import { findPattern } from "./patternSql.js";
 import { noPattern } from "./refusals.js";
-import { byDay, daysToHorizon, eachDay, oneDay, spanOf } from "./spans.js";
+import { byDay, daysToHorizon, eachDay, oneDay, spanOf, stillBookable } from "./spans.js";
 import * as sql from "./sql.js";
 
 const NO_SLOTS = { slots: 0, slotsOnSale: 0, seatsTaken: 0, seatsOnSale: 0 };
@@ -19,7 +18,7 @@ export const slotCalendar = ({ db, clock }, restaurant) => {
     const { hours, closedDates } = scheduleOf(db, restaurantId, now);
     const edited = daySql.editedDays(db, { restaurantId, ...days });
     const totals = byDay(
-        sql.totalsByDay(db, { restaurantId, ...spanOf(days), ...bookableWindow(now) }),
+        sql.totalsByDay(db, { restaurantId, ...stillBookable(spanOf(days), now) }),
     );
     return {
         restaurant: { ...restaurant, hours },
@@ -40,6 +39,7 @@ export const slotDay = (context, { id: restaurantId }, day) => {
         date: day,
         closed: daySql.isClosed(db, { restaurantId, day }),
         edited: daySql.editedDays(db, { restaurantId, ...oneDay(day) }).length > 0,
+        hasPattern: Boolean(findPattern(db, restaurantId)),
         slots: sql.slotsIn(db, { restaurantId, now: clock.now(), ...span }),
         affectedBookings: bookingsCutOff(context, restaurantId, span),
     };

@@ -1,5 +1,6 @@
 import { coverageOf } from "@soraseki/domain/slotHours.js";
 import { findGuest } from "../bookings/managerSql.js";
+import { everyDayToCome, spanOf, stillToCome } from "./spans.js";
 import * as sql from "./sql.js";
 
 // Upcoming bookings and requests at times when the restaurant is no longer open.
@@ -13,7 +14,7 @@ export const bookingsCutOff = ({ db, clock }, restaurantId, span) =>
 export const applyHoursToSlots = (context, { id: restaurantId }, { before, after }) => {
     const { db, clock } = context;
     const now = clock.now();
-    const future = { from: now, until: Number.MAX_SAFE_INTEGER };
+    const future = stillToCome(spanOf(everyDayToCome(now)), now);
     const [wasCovered, isCovered] = [before, after].map(coverageOf);
 
     for (const slot of sql.slotsIn(db, { restaurantId, now, ...future })) {

@@ -2,7 +2,7 @@ import { inTransaction } from "../../db/statements.js";
 import * as daySql from "./daySql.js";
 import { daysToFill, fillDays } from "./fillActions.js";
 import * as patternSql from "./patternSql.js";
-import { spanOf, stillToCome } from "./spans.js";
+import { everyDayToCome, spanOf, stillToCome } from "./spans.js";
 import * as sql from "./sql.js";
 
 // Saves a pattern that `patternSchema` accepted, and fills every day to the horizon at once.
@@ -23,7 +23,7 @@ export const dropPattern = ({ db, clock }, { id: restaurantId }) =>
     inTransaction(db, () => {
         if (!patternSql.deletePattern(db, restaurantId)) return;
         const now = clock.now();
-        const days = daysToFill(now);
+        const days = everyDayToCome(now);
         const edited = daySql.editedDays(db, { restaurantId, ...days });
         const slots = sql.slotsIn(db, { restaurantId, now, ...stillToCome(spanOf(days), now) });
         for (const { id, day, booked } of slots) {

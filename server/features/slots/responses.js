@@ -39,6 +39,7 @@ export const patternResponse = z.object({
 const day = z.object({ date: z.string(), closed: flag, edited: flag });
 
 export const slotDayResponse = day.extend({
+    hasPattern: flag,
     slots: z.array(slotResponse),
     affectedBookings: z.array(guestBookingResponse),
 });

@@ -7,6 +7,8 @@ export const daysToHorizon = (now) => ({
     lastDay: diningDayOf(bookableWindow(now).latest),
 });
 
+export const everyDayToCome = (now) => ({ firstDay: diningDayOf(now), lastDay: "9999-12-31" });
+
 export const oneDay = (day) => ({ firstDay: day, lastDay: day });
 
 export const eachDay = ({ firstDay, lastDay }) => {

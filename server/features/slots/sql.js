@@ -21,7 +21,7 @@ export const mostSeatsLeftByDay = all(`
 
 export const totalsByDay = all(`
     SELECT day, count(*) AS slots, sum(onSale) AS slotsOnSale, sum(seatsTaken) AS seatsTaken,
-        sum(iif(onSale AND start >= :earliest, seatsLeft, 0)) AS seatsOnSale
+        sum(onSale * seatsLeft) AS seatsOnSale
     FROM slots WHERE ${IN_SPAN} AND NOT removed GROUP BY day`);
 
 export const seatsTakenAt = value(`
