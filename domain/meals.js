@@ -1,18 +1,22 @@
-import { japanTime } from "./time.js";
+import { diningDayOf, japanTime } from "./time.js";
 
-// In the order of a dining day.
 const MEALS = [
+    { meal: "lateNight", from: "00:00" },
     { meal: "breakfast", from: "05:00" },
     { meal: "lunch", from: "10:30" },
     { meal: "dinner", from: "16:30" },
-    { meal: "lateNight", from: "23:00" },
 ];
 
-export const mealAt = (time) => (MEALS.findLast(({ from }) => time >= from) ?? MEALS.at(-1)).meal;
+export const mealAt = (time) => MEALS.findLast(({ from }) => time >= from).meal;
 
-// A dining day's slots as the API sends them, as [{meal, slots}] without the empty meals.
-export const groupByMeal = (slots) =>
-    MEALS.map(({ meal }) => ({
-        meal,
-        slots: slots.filter(({ start }) => mealAt(japanTime(Date.parse(start))) === meal),
-    })).filter((group) => group.slots.length > 0);
+// Slots as the API sends them, in order of time, as [{meal, slots}]. Before 05:00, today has two
+// late nights: the rest of last night, and its own.
+export const groupByMeal = (slots) => {
+    const groups = {};
+    for (const slot of slots) {
+        const start = Date.parse(slot.start);
+        const meal = mealAt(japanTime(start));
+        (groups[`${diningDayOf(start)} ${meal}`] ??= { meal, slots: [] }).slots.push(slot);
+    }
+    return Object.values(groups);
+};

@@ -2,5 +2,6 @@ export { apiUrl } from "./apiUrl";
 export { default as DateTimePicker } from "./DateTimePicker";
 export { dial } from "./dial";
 export { location } from "./location";
+export { push } from "./push";
 export { timeZone } from "./timeZone";
 export { tokenStore } from "./tokenStore";

@@ -2,4 +2,5 @@ export { default as DateTimePicker } from "./DateTimePicker";
 export { dial } from "./dial";
 export { location, timeZone } from "./location";
 export { apiUrl } from "./phoneSettings";
+export { push } from "./push";
 export { tokenStore } from "./tokenStore";

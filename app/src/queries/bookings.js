@@ -1,4 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useRef } from "react";
 import * as api from "../api/bookings";
 import { paged } from "./paged";
 import { queryClient } from "./queryClient";
@@ -23,11 +25,15 @@ export const useBookings = (when) =>
 export const useBooking = (id) =>
     useAccountQuery({ queryKey: keyOf(id), queryFn: () => api.fetchBooking(id) });
 
-export const useBook = () =>
-    useMutation({
-        mutationFn: ({ draft, key }) => api.createBooking(draft, key),
+// Each distinct draft keeps one idempotency key, so sending it again cannot book twice.
+export const useBook = () => {
+    const keys = useRef({});
+    return useMutation({
+        mutationFn: (draft) =>
+            api.createBooking(draft, (keys.current[JSON.stringify(draft)] ??= randomUUID())),
         onSuccess: remember,
     });
+};
 
 export const useCancelBooking = () =>
     useMutation({ mutationFn: api.cancelBooking, onSuccess: remember });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import * as api from "../api/notifications";
 import { usePushLog } from "../stores/pushLog";
 import { paged } from "./paged";
+import { queryClient } from "./queryClient";
 import { ACCOUNT, useAccountPages, useAccountQuery } from "./session";
 
 const NOTIFICATIONS = [ACCOUNT, "notifications"];
@@ -15,6 +16,9 @@ export const useNews = (options) =>
             api.fetchNotifications({ after: usePushLog.getState().shownUpTo, signal }),
         ...options,
     });
+
+// A booking has changed, and with it perhaps the lists, the inbox and the points.
+export const refreshAfterNews = () => queryClient.invalidateQueries({ queryKey: [ACCOUNT] });
 
 const countOf = ({ unreadCount }) => unreadCount;
 

@@ -46,3 +46,10 @@ export const useSignUp = () =>
 // The phone forgets the session even when the server cannot be told.
 export const useSignOut = () =>
     useMutation({ mutationFn: api.signOut, onSettled: endSession, meta });
+
+export const useEditProfile = () =>
+    useMutation({
+        mutationFn: api.editProfile,
+        onSuccess: updateAccount,
+        meta: { refreshes: [[ACCOUNT, "profile"]] },
+    });

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { fetchSlots } from "../api/slots";
+import { fetchDays, fetchSlots } from "../api/slots";
 
 export const SLOTS = ["slots"];
 
@@ -8,5 +8,12 @@ export const useSlots = (restaurantId, date, options) =>
     useQuery({
         queryKey: [...SLOTS, restaurantId, date],
         queryFn: () => fetchSlots(restaurantId, date),
+        ...options,
+    });
+
+export const useDays = (restaurantId, options) =>
+    useQuery({
+        queryKey: [...SLOTS, restaurantId, "days"],
+        queryFn: () => fetchDays(restaurantId),
         ...options,
     });

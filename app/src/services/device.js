@@ -8,6 +8,7 @@ import { createContext, use } from "react";
  * @property {{read, write, clear}} tokenStore Keeps the session token; each call is async.
  * @property {() => string} timeZone The phone's IANA time zone.
  * @property {LocationService} location
+ * @property {import("./push").PushService} push
  * @property {(phone: string) => Promise<void>} dial Rejects when there is no dialer.
  * @property {Function} DateTimePicker Open while mounted. Props: `mode` ("date" or "time"),
  *     `title`, `value`, `min` and `max` ("YYYY-MM-DD" or "HH:mm"), `onPick(value)`, and

@@ -22,6 +22,7 @@ const stationResponse = z.object({
 // Takes a row of `findRestaurant`.
 export const restaurantResponse = z.object({
     id,
+    managerId: id,
     name: z.string(),
     nameKana: z.string().nullable(),
     nameLatin: z.string().nullable(),

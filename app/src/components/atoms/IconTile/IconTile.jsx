@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { palette, tints } from "../../../theme";
 import Icon from "../Icon/Icon";
 
-const IconTile = ({ icon, tone = "action", size = 34, round }) => (
+const IconTile = ({ icon, tone = "action", size = 34, round, solid }) => (
     <View
         style={{
             width: size,
@@ -11,9 +11,10 @@ const IconTile = ({ icon, tone = "action", size = 34, round }) => (
             alignItems: "center",
             justifyContent: "center",
             backgroundColor: tone === "action" ? palette.tint : tints[tone],
+            ...(solid && { backgroundColor: palette[tone] }),
         }}
     >
-        <Icon name={icon} tone={tone} size={Math.round(size * 0.52)} />
+        <Icon name={icon} tone={solid ? "white" : tone} size={Math.round(size * 0.52)} />
     </View>
 );
 

@@ -1,0 +1,9 @@
+import { StyleSheet } from "react-native";
+import { palette } from "../../../theme";
+
+export const styles = StyleSheet.create({
+    photo: { width: "100%", aspectRatio: 3 },
+    names: { paddingHorizontal: 14, paddingVertical: 10 },
+    stub: { paddingHorizontal: 14, paddingVertical: 10, backgroundColor: palette.tint },
+    reference: { letterSpacing: 1.5 },
+});
