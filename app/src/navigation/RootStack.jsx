@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect } from "react";
+import { useNotifications } from "../notifications/useNotifications";
 import { useProfileRefresh } from "../queries/session";
 import { useSession } from "../stores/session";
 import { gatedLayout } from "./AccessGate";
@@ -21,6 +22,7 @@ const useSignInAfterExpiry = () => {
 const RootStack = () => {
     useProfileRefresh();
     useSignInAfterExpiry();
+    useNotifications();
     return (
         <Navigator screenOptions={{ headerShown: false }} screenLayout={gatedLayout}>
             <Screen name="Tabs" component={Tabs} />

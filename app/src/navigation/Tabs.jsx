@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon from "../components/atoms/Icon/Icon";
+import { useUnreadCount } from "../queries/notifications";
 import { fonts, palette } from "../theme";
 import { gatedLayout } from "./AccessGate";
 import { ROUTES, TAB_ICONS, TABS } from "./routes";
@@ -11,12 +12,15 @@ const { Navigator, Screen } = createBottomTabNavigator();
 const Tabs = () => {
     const { t } = useTranslation();
     const { bottom } = useSafeAreaInsets();
+    const unreadCount = useUnreadCount();
     const optionsFor = ({ route: { name } }) => ({
         headerShown: false,
         title: t(`common.tabs.${name}`),
         tabBarIcon: ({ focused, color }) => (
             <Icon name={`${TAB_ICONS[name]}${focused ? "" : "-outline"}`} color={color} size={24} />
         ),
+        tabBarBadge: (name === "Bookings" && unreadCount) || undefined,
+        tabBarBadgeStyle: { backgroundColor: palette.danger },
         tabBarActiveTintColor: palette.action,
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelPosition: "below-icon",

@@ -1,0 +1,96 @@
+import { useIsFocused } from "@react-navigation/native";
+import { answerDeadline, startsClash } from "@soraseki/domain/bookingTerms.js";
+import { useTranslation } from "react-i18next";
+import Button from "../../../components/atoms/Button/Button";
+import BookingFacts from "../../../components/molecules/BookingFacts/BookingFacts";
+import CancelTerms from "../../../components/molecules/CancelTerms/CancelTerms";
+import ErrorNotice from "../../../components/molecules/ErrorNotice/ErrorNotice";
+import Field from "../../../components/molecules/Field/Field";
+import Notice from "../../../components/molecules/Notice/Notice";
+import Sheet from "../../../components/molecules/Sheet/Sheet";
+import { useNow } from "../../../stores/clock";
+import { dotted, useFormat } from "../../../utils/useFormat";
+import { useVisitTime } from "../../../utils/useVisitTime";
+import OtherTimes from "./OtherTimes";
+import { useHeldBookings } from "./useHeldBookings";
+import { useReview } from "./useReview";
+
+const Review = ({ restaurant, draft, slotsQuery, book, onMove, onClose }) => {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const visitTime = useVisitTime();
+    const now = useNow();
+    const { control, submit, busy, error, asksForPhone, isTimeLost } = useReview(draft, book);
+    // With no reply yet, a booking in this very slot may be the one just sent.
+    const mayBeThisOne = ({ slotId }) => slotId === draft.slotId && (busy || error?.isOffline);
+    const clashes = useHeldBookings().filter(
+        (held) => startsClash(held.start, draft.start) && !mayBeThisOne(held),
+    );
+
+    const footer = (
+        <>
+            <ErrorNotice error={error} onRetry={submit} />
+            {isTimeLost ? (
+                <OtherTimes query={slotsQuery} draft={draft} onChoose={onMove} onClose={onClose} />
+            ) : (
+                <Button
+                    title={t(restaurant.instantBooking ? "booking.confirm" : "booking.sendRequest")}
+                    busy={busy}
+                    onPress={submit}
+                />
+            )}
+        </>
+    );
+
+    return (
+        // Hidden, not closed, while sign-in covers the screen after a 401.
+        <Sheet
+            visible={useIsFocused()}
+            title={t("booking.review")}
+            footer={footer}
+            onClose={() => busy || onClose()}
+        >
+            {clashes.map((held) => (
+                <Notice
+                    key={held.id}
+                    tone="pending"
+                    title={t(
+                        held.restaurantId === restaurant.id
+                            ? "booking.alreadyHere"
+                            : "booking.clash",
+                    )}
+                    message={dotted(format.name(held.restaurant), format.slotDateTime(held.start))}
+                />
+            ))}
+            <CancelTerms start={draft.start} now={now} />
+            <BookingFacts title={format.name(restaurant)} booking={draft} />
+            {restaurant.instantBooking ? (
+                <Notice
+                    icon="flash"
+                    title={t("booking.instant")}
+                    message={t("booking.instantMessage")}
+                />
+            ) : (
+                <Notice
+                    icon="hourglass-outline"
+                    title={t("booking.request")}
+                    message={t("booking.requestMessage", {
+                        time: visitTime(answerDeadline(draft.start, now)),
+                    })}
+                />
+            )}
+            {asksForPhone && (
+                <Field
+                    control={control}
+                    name="phone"
+                    label={t("booking.phone")}
+                    hint={t("booking.phoneHint")}
+                    inputMode="tel"
+                    autoComplete="tel"
+                />
+            )}
+        </Sheet>
+    );
+};
+
+export default Review;

@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+import { bookingAt, isUpcoming } from "@soraseki/domain/bookingStatus.js";
+import { useTranslation } from "react-i18next";
+import Button from "../../../components/atoms/Button/Button";
+import BookingFacts from "../../../components/molecules/BookingFacts/BookingFacts";
+import BookingLinks from "../../../components/molecules/BookingLinks/BookingLinks";
+import BookingStanding from "../../../components/molecules/BookingStanding/BookingStanding";
+import BookingTicket from "../../../components/molecules/BookingTicket/BookingTicket";
+import ConfirmDialog from "../../../components/molecules/ConfirmDialog/ConfirmDialog";
+import Page from "../../../components/molecules/Page/Page";
+import { useCall } from "../../../hooks/useCall";
+import { useWayOut } from "../../../hooks/useWayOut";
+import { useNow } from "../../../stores/clock";
+
+const Details = ({ stored }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const now = useNow();
+    const call = useCall();
+    const { buttonFor, dialog } = useWayOut();
+    const booking = bookingAt(stored, now);
+    const { restaurant, restaurantId, partySize } = booking;
+    const wayOut = buttonFor(booking);
+    const bookAgain = restaurant.status === "live" && restaurant.onlineBooking && (
+        <Button
+            title={t("booking.bookAgain")}
+            onPress={() => navigation.navigate("Booking", { restaurantId, party: partySize })}
+        />
+    );
+    return (
+        <Page
+            gap={12}
+            footer={
+                isUpcoming(booking, now) ? <Button {...wayOut} title={wayOut.label} /> : bookAgain
+            }
+        >
+            <BookingTicket booking={booking} />
+            <BookingStanding booking={booking} now={now} />
+            <BookingFacts booking={booking} />
+            <BookingLinks booking={booking} now={now} onCall={call} />
+            {dialog && <ConfirmDialog {...dialog} />}
+        </Page>
+    );
+};
+
+export default Details;

@@ -1,0 +1,8 @@
+import { StyleSheet } from "react-native";
+import { radius } from "../../../theme";
+
+export const styles = StyleSheet.create({
+    photo: { width: 88, height: 88, borderRadius: radius.control },
+    buttons: { marginTop: 4 },
+    button: { flexGrow: 1 },
+});
