@@ -7,6 +7,19 @@ export const periodSpan = ({ opens, closes }) => {
     return { from, until: until > from ? until : until + MINUTES_IN_DAY };
 };
 
+const MINUTES_IN_WEEK = 7 * MINUTES_IN_DAY;
+
+// The week is a circle: Saturday night runs into Sunday morning.
+const opensDuring = (period, other) => {
+    const { from, until } = periodSpan(other);
+    const gap = (period.weekday - other.weekday) * MINUTES_IN_DAY + minutesOf(period.opens) - from;
+    return (gap + MINUTES_IN_WEEK) % MINUTES_IN_WEEK < until - from;
+};
+
+// The period that is still open when this one of `hours` opens, if any.
+export const periodOverlappedBy = (period, hours) =>
+    hours.find((other) => other !== period && opensDuring(period, other));
+
 // A closed date closes the periods that open on it, with their tails past midnight.
 export const periodsOpeningOn = ({ hours, closedDates = [] }, date) =>
     closedDates.includes(date) ? [] : hours.filter(({ weekday }) => weekday === weekdayOf(date));

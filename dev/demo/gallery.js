@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
 import { copyFile } from "node:fs/promises";
 import { join } from "node:path";
+import { cardOf } from "@soraseki/server/services/photoStore.js";
 import { photoFiles } from "@soraseki/server/services/photoUrls.js";
-import sharp from "sharp";
 
 const folder = join(import.meta.dirname, "pictures");
 
@@ -18,7 +18,7 @@ export const storePictures = (photoFolder) =>
         PICTURES.map(async ({ file, uploadId }) => {
             const { full, card } = photoFiles(uploadId);
             await copyFile(join(folder, file), join(photoFolder, full));
-            await sharp(join(folder, file)).resize(800).toFile(join(photoFolder, card));
+            await cardOf(join(folder, file)).toFile(join(photoFolder, card));
         }),
     );
 

@@ -1,5 +1,7 @@
+-- AUTOINCREMENT wherever rows can be deleted: an id that a phone still holds must never come to
+-- mean another record.
 CREATE TABLE restaurants (
-    id INTEGER PRIMARY KEY,
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
     managerId INTEGER NOT NULL REFERENCES users,
     name TEXT NOT NULL,
     nameKana TEXT,
@@ -19,6 +21,10 @@ CREATE TABLE restaurants (
     -- Why an admin rejected or hid it; shown to its manager.
     moderationReason TEXT,
     trending INTEGER NOT NULL DEFAULT 0 CHECK (trending IN (0, 1)),
+    -- When its manager last pressed Publish.
+    submittedAt INTEGER,
+    -- The first that a manager submits needs no review of its own, until an admin rejects it.
+    clearedWithManager INTEGER NOT NULL DEFAULT 0 CHECK (clearedWithManager IN (0, 1)),
     -- The first publication; unhiding does not renew it.
     publishedAt INTEGER CHECK (status <> 'live' OR publishedAt IS NOT NULL),
     createdAt INTEGER NOT NULL
@@ -45,18 +51,21 @@ CREATE TABLE closedDates (
 CREATE TABLE uploads (
     id TEXT PRIMARY KEY,
     userId INTEGER NOT NULL REFERENCES users,
-    createdAt INTEGER NOT NULL
+    createdAt INTEGER NOT NULL,
+    -- When it was last known to be attached to something.
+    usedAt INTEGER
 ) STRICT, WITHOUT ROWID;
 
--- AUTOINCREMENT wherever rows can be deleted: an id that a phone still holds must never come to
--- mean another record.
+CREATE INDEX uploadsByLastUse ON uploads (coalesce(usedAt, createdAt));
+
 CREATE TABLE photos (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     restaurantId INTEGER NOT NULL REFERENCES restaurants,
     uploadId TEXT NOT NULL REFERENCES uploads,
     kind TEXT NOT NULL CHECK (kind IN ('food', 'interior', 'exterior')),
     "order" INTEGER NOT NULL,
-    hidden INTEGER NOT NULL DEFAULT 0 CHECK (hidden IN (0, 1))
+    hidden INTEGER NOT NULL DEFAULT 0 CHECK (hidden IN (0, 1)),
+    moderationReason TEXT
 ) STRICT;
 
 CREATE INDEX photosByRestaurant ON photos (restaurantId, hidden, "order", uploadId);
@@ -84,7 +93,8 @@ CREATE TABLE coupons (
     validTo TEXT NOT NULL CHECK (validTo IS date(validTo) AND validTo >= validFrom),
     -- `active` is the manager's switch and `hidden` the admin's.
     active INTEGER NOT NULL DEFAULT 1 CHECK (active IN (0, 1)),
-    hidden INTEGER NOT NULL DEFAULT 0 CHECK (hidden IN (0, 1))
+    hidden INTEGER NOT NULL DEFAULT 0 CHECK (hidden IN (0, 1)),
+    moderationReason TEXT
 ) STRICT;
 
 CREATE INDEX couponsByRestaurant ON coupons (restaurantId, validTo, validFrom, active, hidden);

@@ -1,9 +1,13 @@
 import fastifyStatic from "@fastify/static";
 import { z } from "zod";
 import { PHOTO_PREFIX } from "../../services/photoUrls.js";
+import galleryRoutes from "./galleryRoutes.js";
+import uploadRoutes from "./uploadRoutes.js";
 
 export default async (app) => {
     const { context } = app;
+    app.register(uploadRoutes);
+    app.register(galleryRoutes);
 
     await app.register(fastifyStatic, {
         root: context.photoFolder,

@@ -1,0 +1,74 @@
+import { haversineMeters, walkMinutesFor } from "@soraseki/domain/geo.js";
+import { LIMITS } from "@soraseki/domain/limits.js";
+import { profileSchemas } from "@soraseki/domain/schemas/restaurants.js";
+import { inTransaction } from "../../db/statements.js";
+import { pageOf } from "../../http/paging.js";
+import { inTransactionOnce } from "../idempotency/actions.js";
+import { galleryOf } from "../photos/galleryActions.js";
+import { nearestStation } from "../places/actions.js";
+import { ownedRestaurant, scheduleOf } from "../restaurants/actions.js";
+import { coursesOf } from "../restaurants/sql.js";
+import { everyCouponOf } from "./offerSql.js";
+import { alreadySubmitted } from "./refusals.js";
+import { asRow } from "./rows.js";
+import * as sql from "./sql.js";
+import { approvalNeeded } from "./statusActions.js";
+
+const isDeletable = ({ status, submittedAt }) => status === "draft" && submittedAt === null;
+
+// All that its manager sees of a restaurant, hidden and expired items included.
+export const listingOf = ({ db, clock }, manager, restaurantId) => {
+    const restaurant = ownedRestaurant(db, manager, restaurantId);
+    const { id } = restaurant;
+    return {
+        ...restaurant,
+        ...scheduleOf(db, id, clock.now()),
+        approvalNeeded: approvalNeeded(db, restaurant),
+        deletable: isDeletable(restaurant),
+        photos: galleryOf(db, id),
+        courses: coursesOf(db, id),
+        coupons: everyCouponOf(db, id),
+    };
+};
+
+export const ownRestaurants = ({ db }, manager, { limit, cursor: [after] = [0] }) =>
+    pageOf(sql.restaurantsOf(db, { managerId: manager.id, after, limit: limit + 1 }), limit);
+
+// An island far from any railway gets no station.
+const stationFor = (pin, chosen) => {
+    const station = chosen ?? nearestStation(pin);
+    const walkMeters = station.walkMeters ?? Math.round(haversineMeters(pin, station));
+    const walkMinutes = station.walkMinutes ?? walkMinutesFor(walkMeters);
+    return walkMeters > LIMITS.walkMeters ? null : { ...station, walkMeters, walkMinutes };
+};
+
+// Gives the new draft's id.
+export const createRestaurant = (context, manager, profile, attempt) => {
+    const row = asRow({ ...profile, nearestStation: stationFor(profile, profile.nearestStation) });
+    const now = context.clock.now();
+    return inTransactionOnce(context, attempt, () =>
+        sql.insertRestaurant(context.db, { ...row, managerId: manager.id, now }),
+    );
+};
+
+export const changeProfile = ({ db }, manager, id, changes) =>
+    inTransaction(db, () => {
+        const before = ownedRestaurant(db, manager, id);
+        const after = profileSchemas.rules.parse({
+            ...before,
+            ...(changes.onlineBooking === false && { instantBooking: false }),
+            ...changes,
+        });
+        const hasMoved = after.lat !== before.lat || after.lng !== before.lng;
+        if (hasMoved || changes.nearestStation !== undefined) {
+            after.nearestStation = stationFor(after, changes.nearestStation);
+        }
+        sql.updateProfile(db, asRow(after));
+    });
+
+export const deleteDraft = ({ db }, manager, id) =>
+    inTransaction(db, () => {
+        const restaurant = ownedRestaurant(db, manager, id);
+        if (!isDeletable(restaurant)) throw alreadySubmitted();
+        sql.deleteRestaurant(db, restaurant.id);
+    });
