@@ -3,6 +3,7 @@ import { upcomingAfter } from "@soraseki/domain/bookingStatus.js";
 import { couponFits, courseFits, startsClash, timersFor } from "@soraseki/domain/bookingTerms.js";
 import { LIMITS } from "@soraseki/domain/limits.js";
 import { pointsFor } from "@soraseki/domain/points.js";
+import { commitInGroup } from "../../db/groupCommit.js";
 import { readableCode } from "../../services/secrets.js";
 import { inTransactionOnce } from "../idempotency/actions.js";
 import { announce } from "../notifications/actions.js";
@@ -44,6 +45,8 @@ const placeBooking = (context, diner, input) => {
     const { partySize } = input;
     const now = clock.now();
 
+    // The token was checked before the body arrived, and the account may have closed since.
+    if (!sql.isAccountOpen(db, diner.id)) throw refuse.accountClosed();
     const slot = sql.findSlot(db, input.slotId);
     if (!slot) throw refuse.slotGone();
     const restaurant = findRestaurant(db, slot.restaurantId);
@@ -74,4 +77,6 @@ const placeBooking = (context, diner, input) => {
 };
 
 export const book = (context, diner, input, attempt) =>
-    inTransactionOnce(context, attempt, () => placeBooking(context, diner, input));
+    commitInGroup(context.db, () =>
+        inTransactionOnce(context, attempt, () => placeBooking(context, diner, input)),
+    );

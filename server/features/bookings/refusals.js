@@ -32,6 +32,11 @@ export const NOT_BOOKABLE = {
     }),
 };
 
+export const accountClosed = refusal(401, "accountClosed", {
+    en: "This account can no longer make bookings.",
+    ja: "このアカウントでは予約できません。",
+});
+
 export const slotGone = refusal(404, "slotGone", {
     en: "That time has been removed. Please choose another.",
     ja: "この時間の予約枠はなくなりました。別の時間をお選びください。",

@@ -1,4 +1,8 @@
-import { all, one, run } from "../../db/statements.js";
+import { all, one, run, value } from "../../db/statements.js";
+
+const ACCOUNT_OPEN = "suspendedAt IS NULL AND deletedAt IS NULL";
+
+export const isAccountOpen = value(`SELECT ${ACCOUNT_OPEN} FROM users WHERE id = ?`);
 
 export const findSlot = one("SELECT * FROM slots WHERE id = ?");
 
@@ -74,8 +78,7 @@ const credit = (condition) =>
         INSERT INTO pointEntries (userId, delta, reason, bookingId, createdAt)
         SELECT b.userId, b.pointsToEarn, 'booking', b.id, :now
         FROM bookings b JOIN users u ON u.id = b.userId
-        WHERE ${condition} AND b.status = 'completed' AND b.pointsToEarn > 0
-            AND u.suspendedAt IS NULL AND u.deletedAt IS NULL
+        WHERE ${condition} AND b.status = 'completed' AND b.pointsToEarn > 0 AND ${ACCOUNT_OPEN}
         ON CONFLICT (bookingId) DO NOTHING`);
 
 export const creditVisit = credit("b.id = :id");
