@@ -1,6 +1,7 @@
 export { apiUrl } from "./apiUrl";
 export { default as DateTimePicker } from "./DateTimePicker";
 export { dial } from "./dial";
+export { formFile } from "./formFile";
 export { location } from "./location";
 export { push } from "./push";
 export { timeZone } from "./timeZone";

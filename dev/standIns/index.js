@@ -1,5 +1,6 @@
 export { default as DateTimePicker } from "./DateTimePicker";
 export { dial } from "./dial";
+export { formFile } from "./formFile";
 export { location, timeZone } from "./location";
 export { apiUrl } from "./phoneSettings";
 export { push } from "./push";

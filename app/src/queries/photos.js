@@ -1,0 +1,5 @@
+import { useMutation } from "@tanstack/react-query";
+import { uploadPhoto } from "../api/photos";
+
+export const useUploadPhoto = () =>
+    useMutation({ mutationFn: uploadPhoto, meta: { refreshes: [] } });
