@@ -1,7 +1,11 @@
-// The mail interface is `send({to, subject, text})`. It resolves once the message is accepted, and
-// rejects otherwise. An SMS sender is the same with `send({to, text})`, where `to` is in E.164.
-// Either must settle within a minute, after which the outbox offers the message again.
 import nodemailer from "nodemailer";
+
+/**
+ * The mail interface. `send` resolves once the message is accepted, and rejects otherwise. It must
+ * settle within a minute, after which the outbox offers the message again.
+ *
+ * @typedef {{ send(message: { to: string, subject: string, text: string }): Promise }} MailSender
+ */
 
 const TIMEOUTS = {
     dnsTimeout: 10_000,
