@@ -30,6 +30,8 @@ export const LIMITS = {
     daysAhead: 90,
     upcomingBookings: 20,
     jsonBytes: 256 * 1024,
+    // Android gives AsyncStorage 6 MB in all.
+    offlineBytes: 4 * 1024 * 1024,
     photoBytes: 20 * 1024 * 1024,
     photoPixels: 60_000_000,
 };

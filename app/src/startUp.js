@@ -7,6 +7,8 @@ import { loadAsync as loadFonts } from "expo-font";
 import { AppState } from "react-native";
 import { client } from "./api/client";
 import { i18n, phoneLanguage } from "./locales";
+import { restoreOfflineCopy } from "./queries/offline/copy";
+import { keepOfflineCopyFresh } from "./queries/offline/sync";
 import { forgetDataOfPastAccounts } from "./queries/session";
 import { tick } from "./stores/clock";
 import { restoreStores } from "./stores/persisted";
@@ -28,7 +30,10 @@ const followForeground = () =>
 const restoreLastRun = async ({ tokenStore }) => {
     useSettings.subscribe(({ language }) => i18n.changeLanguage(language ?? phoneLanguage()));
     await restoreStores();
+    tick();
     forgetDataOfPastAccounts();
+    await restoreOfflineCopy();
+    keepOfflineCopyFresh();
     await keepTokenIn(tokenStore);
 };
 

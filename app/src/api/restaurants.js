@@ -1,3 +1,8 @@
 import { client } from "./client";
 
-export const fetchRestaurant = (id) => client.get(`/restaurants/${encodeURIComponent(id)}`);
+const pathOf = (id) => `/restaurants/${encodeURIComponent(id)}`;
+
+export const fetchRestaurant = (id) => client.get(pathOf(id));
+
+export const fetchRestaurantReports = (id, { cursor, signal }) =>
+    client.get(`${pathOf(id)}/reports`, { params: { cursor }, signal });

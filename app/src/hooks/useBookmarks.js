@@ -9,7 +9,7 @@ export const useBookmarks = () => {
     const signInFirst = useSignInFirst();
     const { data: savedIds = [] } = useSavedIds();
     const pending = usePendingBookmarks();
-    const { mutate } = useSetBookmark(({ message: reason }, { saved }) =>
+    const { mutate } = useSetBookmark(savedIds, ({ message: reason }, { saved }) =>
         showToast(t(saved ? "restaurant.couldNotSave" : "restaurant.couldNotUnsave", { reason })),
     );
 

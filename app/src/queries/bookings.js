@@ -2,6 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useRef } from "react";
 import * as api from "../api/bookings";
+import { keptBooking, keptBookings } from "./offline/bookings";
+import { useOfflineCopy } from "./offline/useOfflineCopy";
 import { paged } from "./paged";
 import { queryClient } from "./queryClient";
 import { ACCOUNT, useAccountPages, useAccountQuery } from "./session";
@@ -14,16 +16,24 @@ const remember = (booking) => queryClient.setQueryData(keyOf(booking.id), bookin
 
 // `when` is "upcoming" or "past". Each booking listed can then be opened with no connection.
 export const useBookings = (when) =>
-    useAccountPages(
-        paged([...BOOKINGS, when], async (request) => {
-            const page = await api.fetchBookings({ when, ...request });
-            page.items.forEach(remember);
-            return page;
-        }),
+    useOfflineCopy(
+        useAccountPages(
+            paged([...BOOKINGS, when], async (request) => {
+                const page = await api.fetchBookings({ when, ...request });
+                page.items.forEach(remember);
+                return page;
+            }),
+        ),
+        keptBookings,
+        when,
     );
 
 export const useBooking = (id) =>
-    useAccountQuery({ queryKey: keyOf(id), queryFn: () => api.fetchBooking(id) });
+    useOfflineCopy(
+        useAccountQuery({ queryKey: keyOf(id), queryFn: () => api.fetchBooking(id) }),
+        keptBooking,
+        id,
+    );
 
 // Each distinct draft keeps one idempotency key, so sending it again cannot book twice.
 export const useBook = () => {

@@ -1,5 +1,24 @@
-import { useQuery } from "@tanstack/react-query";
-import { fetchRestaurant } from "../api/restaurants";
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { fetchRestaurant, fetchRestaurantReports } from "../api/restaurants";
+import { useOfflineCopy } from "./offline/useOfflineCopy";
+import { paged } from "./paged";
+
+const keptPage = ({ page }, id) => page(id);
 
 export const useRestaurant = (id) =>
-    useQuery({ queryKey: ["restaurant", id], queryFn: () => fetchRestaurant(id) });
+    useOfflineCopy(
+        useQuery({ queryKey: ["restaurant", id], queryFn: () => fetchRestaurant(id) }),
+        keptPage,
+        id,
+    );
+
+const keptReports = ({ page }, id) => page(id) && { items: page(id).reports };
+
+export const useRestaurantReports = (id) =>
+    useOfflineCopy(
+        useInfiniteQuery(
+            paged(["restaurant", id, "reports"], (request) => fetchRestaurantReports(id, request)),
+        ),
+        keptReports,
+        id,
+    );

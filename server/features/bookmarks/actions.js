@@ -11,7 +11,8 @@ export const listBookmarks = ({ db, clock }, user, { limit, cursor: [before] = [
     );
 };
 
-export const bookmarkedIds = ({ db }, user) => sql.savedIds(db, { userId: user.id });
+export const bookmarkedIds = ({ db }, user) =>
+    sql.bookmarksOf(db, { userId: user.id }).map(({ restaurantId }) => restaurantId);
 
 export const addBookmark = ({ db, clock }, user, restaurantId) =>
     sql.insertBookmark(db, user.id, liveRestaurant(db, restaurantId).id, clock.now());

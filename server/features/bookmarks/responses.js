@@ -1,9 +1,7 @@
 import { z } from "zod";
 import { id, instant } from "../../http/wire.js";
-import { couponResponse, restaurantResponse } from "../restaurants/responses.js";
+import { restaurantWithCouponsResponse } from "../restaurants/responses.js";
 
-export const bookmarkResponse = restaurantResponse.extend({
-    restaurantId: id,
-    createdAt: instant,
-    coupons: z.array(couponResponse),
-});
+export const bookmarkResponse = z.object({ restaurantId: id, createdAt: instant });
+
+export const savedRestaurantResponse = restaurantWithCouponsResponse.extend(bookmarkResponse.shape);

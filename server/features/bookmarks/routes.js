@@ -2,7 +2,7 @@ import { z } from "zod";
 import { listOf, pageQuery, wholeList } from "../../http/paging.js";
 import { id } from "../../http/wire.js";
 import { addBookmark, bookmarkedIds, listBookmarks, removeBookmark } from "./actions.js";
-import { bookmarkResponse } from "./responses.js";
+import { savedRestaurantResponse } from "./responses.js";
 
 const restaurantParams = z.object({ restaurantId: z.string() });
 
@@ -13,7 +13,7 @@ export default async (app) => {
         summary: "The caller's saved restaurants with their coupons, latest first",
         access: "signedIn",
         querystring: pageQuery(),
-        returns: listOf(bookmarkResponse),
+        returns: listOf(savedRestaurantResponse),
         handle: ({ user, query }) => listBookmarks(context, user, query),
     });
 

@@ -1,4 +1,4 @@
-import { all, run, values } from "../../db/statements.js";
+import { all, run } from "../../db/statements.js";
 import { COVER } from "../restaurants/sql.js";
 
 // A hidden restaurant keeps its bookmarks, and returns to the list when it is live again.
@@ -11,7 +11,8 @@ export const savedRestaurants = all(`
     FROM ${LIVE_BOOKMARKS} AND b.id < :before
     ORDER BY b.id DESC LIMIT :limit`);
 
-export const savedIds = values(`SELECT r.id FROM ${LIVE_BOOKMARKS} ORDER BY b.id DESC`);
+export const bookmarksOf = all(`
+    SELECT b.restaurantId, b.createdAt FROM ${LIVE_BOOKMARKS} ORDER BY b.id DESC`);
 
 export const insertBookmark = run(`
     INSERT INTO bookmarks (userId, restaurantId, createdAt) VALUES (?, ?, ?)

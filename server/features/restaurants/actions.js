@@ -1,6 +1,10 @@
+import { upcomingAfter } from "@soraseki/domain/bookingStatus.js";
 import { addDays, japanDate } from "@soraseki/domain/time.js";
+import { pageOf } from "../../http/paging.js";
 import { found, refusal } from "../../http/refusal.js";
 import { photoUrls } from "../../services/photoUrls.js";
+import { userForToken } from "../accounts/sessionActions.js";
+import { openVisitsOfUser } from "../bookings/sql.js";
 import * as sql from "./sql.js";
 
 const REPORTS_ON_PAGE = 10;
@@ -34,18 +38,40 @@ const withPhotos = (report) => {
     return { ...report, photos, photoUrls: photos.map(({ url }) => url) };
 };
 
+export const reportsOf = (
+    db,
+    id,
+    { limit = REPORTS_ON_PAGE, cursor: [before] = [Infinity] } = {},
+) => pageOf(sql.publishedReportsOf(db, { id, before, limit: limit + 1 }).map(withPhotos), limit);
+
+export const detailsOf = (db, id, now) => ({
+    ...scheduleOf(db, id, now),
+    photos: sql
+        .visiblePhotosOf(db, id)
+        .map((photo) => ({ ...photo, ...photoUrls(photo.uploadId) })),
+    courses: sql.coursesOf(db, id),
+});
+
 // All that diners see of a restaurant.
-export const restaurantPage = ({ db, clock }, restaurant) => {
-    const { id } = restaurant;
-    const now = clock.now();
-    return {
-        ...restaurant,
-        ...scheduleOf(db, id, now),
-        photos: sql
-            .visiblePhotosOf(db, id)
-            .map((photo) => ({ ...photo, ...photoUrls(photo.uploadId) })),
-        courses: sql.coursesOf(db, id),
-        coupons: couponsOf(db, id, now),
-        reports: sql.publishedReportsOf(db, { id, limit: REPORTS_ON_PAGE }).map(withPhotos),
-    };
+export const restaurantPage = ({ db, clock }, restaurant) => ({
+    ...restaurant,
+    ...detailsOf(db, restaurant.id, clock.now()),
+    coupons: couponsOf(db, restaurant.id, clock.now()),
+    reports: reportsOf(db, restaurant.id).items,
+});
+
+const holdsBookingAt = (context, token, restaurant) => {
+    const user = token && userForToken(context, token);
+    if (!user) return false;
+    const now = context.clock.now();
+    return openVisitsOfUser(context.db, { id: user.id, now, after: upcomingAfter(now) }).some(
+        ({ restaurantId }) => restaurantId === restaurant.id,
+    );
+};
+
+// A hidden restaurant stays in view of the diners who still have a table there.
+export const showRestaurant = (context, token, id) => {
+    const restaurant = found(sql.findRestaurant(context.db, id));
+    found(restaurant.status === "live" || holdsBookingAt(context, token, restaurant));
+    return restaurantPage(context, restaurant);
 };

@@ -87,10 +87,16 @@ export const reportResponse = z.object({
     status: z.enum(["published", "hidden"]),
 });
 
-export const restaurantPageResponse = restaurantResponse.extend({
-    ...scheduleResponse.shape,
+export const detailsResponse = scheduleResponse.extend({
     photos: z.array(photoResponse),
     courses: z.array(courseResponse),
+});
+
+export const restaurantWithCouponsResponse = restaurantResponse.extend({
     coupons: z.array(couponResponse),
+});
+
+export const restaurantPageResponse = restaurantWithCouponsResponse.extend({
+    ...detailsResponse.shape,
     reports: z.array(reportResponse),
 });

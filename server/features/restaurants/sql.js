@@ -29,5 +29,5 @@ export const publishedReportsOf = all(`
         (SELECT json_group_array(uploadId ORDER BY "order") FROM reportPhotos
          WHERE reportId = reports.id) AS uploadIds
     FROM reports JOIN users ON users.id = reporterId
-    WHERE restaurantId = :id AND status = 'published'
+    WHERE restaurantId = :id AND status = 'published' AND reports.id < :before
     ORDER BY reports.id DESC LIMIT :limit`);
