@@ -1,4 +1,5 @@
 export { apiUrl } from "./apiUrl";
+export { brightness } from "./brightness";
 export { default as DateTimePicker } from "./DateTimePicker";
 export { dial } from "./dial";
 export { formFile } from "./formFile";

@@ -1,3 +1,4 @@
+export { brightness } from "./brightness";
 export { default as DateTimePicker } from "./DateTimePicker";
 export { dial } from "./dial";
 export { formFile } from "./formFile";

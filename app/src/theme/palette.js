@@ -33,4 +33,6 @@ export const gradients = {
     brand: ["#455DFC", "#1079A2"],
     // Too light to carry white text.
     pastel: ["#7284FD", "#93D9F4"],
+    // Keeps the white status bar readable over a pale photo.
+    shade: ["rgba(0, 0, 0, 0.55)", "rgba(0, 0, 0, 0)"],
 };

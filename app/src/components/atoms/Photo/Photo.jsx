@@ -1,14 +1,17 @@
 import { Image } from "expo-image";
+import { useState } from "react";
 import { useDevice } from "../../../services/device";
 import Gradient from "../Gradient/Gradient";
 import Icon from "../Icon/Icon";
 import Stack from "../Stack/Stack";
 import { styles } from "./styles";
 
-// `path` is a photo's `url` or `cardUrl`. Without one it draws a laid table.
+// `path` is a photo's `url` or `cardUrl`. Without one, or when it cannot be loaded, it draws
+// a laid table.
 const Photo = ({ path, label = "", style, ...props }) => {
     const { apiUrl } = useDevice();
-    if (!path) {
+    const [failedPath, setFailedPath] = useState();
+    if (!path || path === failedPath) {
         return (
             <Gradient kind="pastel" style={[styles.table, style]}>
                 <Stack style={[styles.plate, styles.rim]}>
@@ -24,6 +27,7 @@ const Photo = ({ path, label = "", style, ...props }) => {
             source={apiUrl + path}
             recyclingKey={path}
             accessibilityLabel={label}
+            onError={() => setFailedPath(path)}
             style={[styles.photo, style]}
             {...props}
         />

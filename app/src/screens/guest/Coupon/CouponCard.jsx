@@ -1,0 +1,85 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Card from "../../../components/atoms/Card/Card";
+import Photo from "../../../components/atoms/Photo/Photo";
+import Row from "../../../components/atoms/Row/Row";
+import Stack from "../../../components/atoms/Stack/Stack";
+import Text from "../../../components/atoms/Text/Text";
+import { dotted, useFormat } from "../../../utils/useFormat";
+import { useIsAbroad } from "../../../utils/useIsAbroad";
+import Instruction from "./Instruction";
+import { styles } from "./styles";
+
+const Fact = ({ label, value, align }) => (
+    <Stack gap={0} align={align}>
+        <Text variant="caption">{label}</Text>
+        <Text variant="title">{value}</Text>
+    </Stack>
+);
+
+const CouponCard = (props) => {
+    const { coupon, restaurant, booking, standing } = props;
+    const { t } = useTranslation();
+    const format = useFormat();
+    const isAbroad = useIsAbroad();
+    const otherName = format.otherName(restaurant);
+    const isAttached = booking && standing !== "awaitingAnswer";
+    return (
+        <Card flush style={styles.card}>
+            <Photo path={restaurant.cover?.cardUrl} style={styles.photo} />
+            <Stack style={styles.offer}>
+                <View>
+                    <Text variant="label" centred>
+                        {format.name(restaurant)}
+                    </Text>
+                    {otherName && (
+                        <Text variant="caption" centred>
+                            {otherName}
+                        </Text>
+                    )}
+                </View>
+                <Text
+                    variant={coupon.title.length > 20 ? "headline" : "figure"}
+                    role="heading"
+                    aria-level={2}
+                    centred
+                >
+                    {coupon.title}
+                </Text>
+                {!!coupon.conditions && <Text centred>{coupon.conditions}</Text>}
+            </Stack>
+            <View style={styles.tear}>
+                <View style={styles.dashes} />
+            </View>
+            <Stack gap={14} style={styles.stub}>
+                <Row spread wrap>
+                    <Fact
+                        label={dotted(
+                            t("restaurant.coupon.validUntil"),
+                            isAbroad && t("common.japanTime"),
+                        )}
+                        value={format.fullDate(coupon.validTo)}
+                    />
+                    {isAttached && (
+                        <Fact
+                            label={t("restaurant.coupon.attachedTo")}
+                            value={booking.reference}
+                            align="flex-end"
+                        />
+                    )}
+                </Row>
+                <Instruction {...props} />
+                {booking && (
+                    <Text variant="caption" centred>
+                        {dotted(
+                            format.slotDateTime(booking.start),
+                            format.people(booking.partySize),
+                        )}
+                    </Text>
+                )}
+            </Stack>
+        </Card>
+    );
+};
+
+export default CouponCard;

@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
+import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
+import { useFormat } from "../../../utils/useFormat";
+
+const Courses = ({ restaurant: { courses }, book }) => {
+    const { t } = useTranslation();
+    const format = useFormat();
+    if (courses.length === 0) return null;
+
+    const terms = ({ minParty: min, maxParty: max }) =>
+        t("restaurant.courseParty", {
+            party: min === max ? format.people(min) : t("restaurant.partyRange", { min, max }),
+        });
+
+    return (
+        <SectionCard title={t("restaurant.courses")}>
+            {courses.map((course) => (
+                <SettingsRow
+                    key={course.id}
+                    title={course.name}
+                    subtitle={`${course.description}\n${terms(course)}`.trim()}
+                    figure={format.yen(course.priceYen)}
+                    onPress={book && (() => book({ courseId: course.id }))}
+                />
+            ))}
+        </SectionCard>
+    );
+};
+
+export default Courses;
