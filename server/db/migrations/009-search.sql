@@ -48,7 +48,8 @@ CREATE VIRTUAL TABLE searchTokens USING fts5 (
     content = '', contentless_delete = 1, detail = column, tokenize = ascii, prefix = '1 2'
 );
 
--- The entries of coarser cells, summed up for a zoomed-out map. A cell is `place >> shift`.
+-- The entries of coarser cells, summed up for a zoomed-out map. A cell is `place >> shift`, and
+-- holds 64 of the size below: they are about 300 m, 2.4 km and 20 km tall.
 CREATE VIEW searchCellSizes (shift) AS VALUES (14), (20), (26);
 
 CREATE TABLE searchCells (
@@ -68,6 +69,7 @@ CREATE TABLE searchCells (
 -- SQLite has no procedures, so inserting into a view like these stands for a call.
 CREATE VIEW searchRefresh (restaurantId) AS SELECT NULL;
 CREATE VIEW searchRecount (place) AS SELECT NULL;
+CREATE VIEW searchSumUp (shift, cell) AS SELECT NULL, NULL;
 
 CREATE TRIGGER searchRefreshes INSTEAD OF INSERT ON searchRefresh
 WHEN (SELECT status FROM restaurants WHERE id = new.restaurantId) = 'live'
@@ -97,17 +99,29 @@ BEGIN
         names = excluded.names, text = excluded.text;
 END;
 
--- Bounds cannot be shrunk by subtraction, so the cells that lose an entry are summed up afresh.
+-- Bounds cannot be shrunk by subtraction, so the cells that lose an entry are summed up afresh:
+-- the smallest from its entries, and each larger one from the size below.
 CREATE TRIGGER searchRecounts INSTEAD OF INSERT ON searchRecount BEGIN
     DELETE FROM searchCells
     WHERE (shift, cell) IN (SELECT shift, new.place >> shift FROM searchCellSizes);
 
     INSERT INTO searchCells
-    SELECT shift, new.place >> shift, count(*), min(id),
+    SELECT 14, new.place >> 14, count(*), min(id),
         sum(lat), sum(lng), max(lat), min(lat), max(lng), min(lng)
-    FROM searchCellSizes CROSS JOIN searchEntries INDEXED BY searchByPlace
-    WHERE place >= new.place >> shift << shift AND place < ((new.place >> shift) + 1) << shift
-    GROUP BY shift;
+    FROM searchEntries
+    WHERE place BETWEEN new.place >> 14 << 14 AND new.place | ((1 << 14) - 1) HAVING count(*);
+
+    INSERT INTO searchSumUp SELECT shift, new.place >> shift FROM searchCellSizes
+    WHERE shift > 14 ORDER BY shift;
+END;
+
+CREATE TRIGGER searchSumsUp INSTEAD OF INSERT ON searchSumUp BEGIN
+    INSERT INTO searchCells
+    SELECT new.shift, new.cell, sum(count), min(anyId),
+        sum(latSum), sum(lngSum), max(north), min(south), max(east), min(west)
+    FROM searchCells
+    WHERE shift = new.shift - 6 AND cell BETWEEN new.cell << 6 AND (new.cell << 6) + 63
+    HAVING count(*);
 END;
 
 CREATE TRIGGER searchEntryAdded AFTER INSERT ON searchEntries BEGIN

@@ -1,15 +1,16 @@
-const MOST_STATEMENTS = 400;
+const MOST_STATEMENTS = 200;
 
 const statementsByDb = new WeakMap();
 
 const prepare = (db, sql) => {
     if (!statementsByDb.has(db)) statementsByDb.set(db, new Map());
     const statements = statementsByDb.get(db);
-    if (!statements.has(sql)) {
-        if (statements.size === MOST_STATEMENTS) statements.delete(statements.keys().next().value);
-        statements.set(sql, db.prepare(sql));
-    }
-    return statements.get(sql);
+    const statement = statements.get(sql) ?? db.prepare(sql);
+    // Put last again, so that the first is always the one unused for longest.
+    statements.delete(sql);
+    statements.set(sql, statement);
+    if (statements.size > MOST_STATEMENTS) statements.delete(statements.keys().next().value);
+    return statement;
 };
 
 // For SQL whose shape follows the filters in use. `compose(bind, ...details)` returns the text,

@@ -7,6 +7,9 @@ const FINEST_ACROSS = 2 ** 24;
 
 const METERS_PER_DEGREE = radians(1) * EARTH_RADIUS_METERS;
 
+// Outweighs any rounding.
+const SLACK_METERS = 1;
+
 const columnOf = (lng) => Math.floor(((lng + 180) / 360) * FINEST_ACROSS);
 const rowOf = (lat) => Math.floor(((lat + 90) / 360) * FINEST_ACROSS);
 
@@ -20,9 +23,15 @@ const cellAt = (column, row, level) =>
 
 export const placeOf = (lat, lng) => cellAt(columnOf(lng), rowOf(lat), 0);
 
+export const reachesInto = (view, { north, south, east, west }) => {
+    const sides = [east >= view.west, west <= view.east];
+    const isAbreast = view.west <= view.east ? sides.every(Boolean) : sides.some(Boolean);
+    return isAbreast && north >= view.south && south <= view.north;
+};
+
 // Covers a box with the finest cells of which no side needs more than `mostAcross`. A place is
 // in a cell when `place >> shift` is that cell.
-export const cellsOverBox = ({ north, south, east, west }, mostAcross, isNeeded = () => true) => {
+const tile = ({ north, south, east, west }, mostAcross) => {
     const [left, right] = [columnOf(west), columnOf(east < west ? east + 360 : east)];
     const [bottom, top] = [rowOf(south), rowOf(north)];
     let level = 0;
@@ -32,19 +41,25 @@ export const cellsOverBox = ({ north, south, east, west }, mostAcross, isNeeded 
     const aroundWorld = FINEST_ACROSS >> level;
     const degrees = 360 / aroundWorld;
     const lastColumn = Math.min(right >> level, (left >> level) + aroundWorld - 1);
-    const cells = [];
+    const tiles = [];
     for (let row = bottom >> level; row <= top >> level; row += 1) {
         for (let column = left >> level; column <= lastColumn; column += 1) {
             const middle = { lat: (row + 0.5) * degrees - 90, lng: (column + 0.5) * degrees - 180 };
-            if (isNeeded(middle, degrees)) cells.push(cellAt(column, row, level));
+            tiles.push({ cell: cellAt(column, row, level), middle });
         }
     }
-    return { cells, shift: 2 * level, degrees };
+    return { tiles, shift: 2 * level, degrees };
 };
 
-export const cellsOverCircle = (center, meters, mostAcross) => {
-    // A metre of slack outweighs any rounding.
-    const tall = (meters + 1) / METERS_PER_DEGREE;
+export const cellsOverBox = (box, mostAcross) => {
+    const { tiles, shift, degrees } = tile(box, mostAcross);
+    return { cells: tiles.map(({ cell }) => cell), shift, degrees };
+};
+
+// Nearest first: the rim, where most places fall outside the circle, is often never reached.
+// Cells that lie wholly within `hole` metres are left out.
+export const cellsOverCircle = ({ origin: center, meters, hole = 0 }, mostAcross) => {
+    const tall = (meters + SLACK_METERS) / METERS_PER_DEGREE;
     const holdsPole = Math.abs(center.lat) + tall >= 90;
     const wide = holdsPole
         ? 180
@@ -55,7 +70,12 @@ export const cellsOverCircle = (center, meters, mostAcross) => {
         east: center.lng + wide,
         west: center.lng - wide,
     };
-    const touchesCircle = (middle, degrees) =>
-        haversineMeters(center, middle) <= (tall + degrees * Math.SQRT1_2) * METERS_PER_DEGREE;
-    return cellsOverBox(box, mostAcross, touchesCircle);
+    const { tiles, shift, degrees } = tile(box, mostAcross);
+    const toCorner = degrees * Math.SQRT1_2 * METERS_PER_DEGREE + SLACK_METERS;
+    const cells = tiles
+        .map(({ cell, middle }) => ({ cell, away: haversineMeters(center, middle) }))
+        .filter(({ away }) => away - toCorner <= meters && away + toCorner >= hole)
+        .sort((one, other) => one.away - other.away)
+        .map(({ cell }) => cell);
+    return { cells, shift };
 };

@@ -1,5 +1,4 @@
 import { isByDistance, SORTS, TOTAL_CAP } from "@soraseki/domain/search.js";
-import { keywordsOf, searchableText } from "@soraseki/domain/searchText.js";
 import { cardsOf } from "./cards.js";
 import { criteriaOf } from "./criteria.js";
 import * as sql from "./listSql.js";
@@ -7,7 +6,6 @@ import { rankedPage } from "./ranking.js";
 import { sourcesFor } from "./sourceSql.js";
 
 const CARDS_IN_CAROUSEL = 10;
-const RESTAURANTS_SUGGESTED = 5;
 
 const idsOf = (keys) => keys.map(({ tie }) => Math.abs(tie));
 
@@ -44,14 +42,4 @@ export const showHome = (db, viewpoint, now) => {
         trending: listRestaurants(db, trending, now).items,
         newest: cardsOf(db, idsOf(sql.newest(db, criteria, { rows: CARDS_IN_CAROUSEL })), criteria),
     };
-};
-
-// The first word must be in a name; the others may say where or what it is.
-export const suggestRestaurants = (db, query, now) => {
-    if (keywordsOf(query.q).length === 0) return [];
-    const criteria = criteriaOf(query, now);
-    const words = criteria.words.with(0, { ...criteria.words[0], genres: [], column: "names" });
-    const best = { text: searchableText([query.q]), rows: RESTAURANTS_SUGGESTED };
-    const ids = sql.bestNamed(db, { ...criteria, words }, best).map(({ id }) => id);
-    return cardsOf(db, ids, criteria);
 };

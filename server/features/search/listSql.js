@@ -3,7 +3,7 @@
 import { TOTAL_CAP } from "@soraseki/domain/search.js";
 import { composed, limitSql } from "./composeSql.js";
 import { chordSql } from "./filterSql.js";
-import { byAge, inCircle, withTokens } from "./sourceSql.js";
+import { byAge, inArea, withTokens } from "./sourceSql.js";
 
 const UP_TO_CAP = `LIMIT ${TOTAL_CAP + 1}`;
 
@@ -37,9 +37,9 @@ export const countAndPage = composed((bind, sources, origin, page) => {
         ORDER BY band, rank, tie`;
 });
 
-export const nearestInCircle = composed(
+export const nearest = composed(
     (bind, criteria, { after, rows }) => `
-        SELECT * FROM (${selectSql(bind, byDistanceSql(bind, criteria.origin), inCircle(criteria))})
+        SELECT * FROM (${selectSql(bind, byDistanceSql(bind, criteria.origin), inArea(criteria))})
         ${after ? `WHERE (rank, tie) > (${bind(after.rank)}, ${bind(after.tie)})` : ""}
         ORDER BY rank, tie ${limitSql(bind, rows)}`,
 );

@@ -9,7 +9,7 @@ const groupByCell = (db, grid, criteria) => {
     const summedShift = filtersNothing(criteria) && sql.largestSummedShift(db, shift);
     return summedShift
         ? sql.groupSummedCells(db, { cells: JSON.stringify(cells), shift, summedShift })
-        : sql.groupMatches(db, grid, criteria, shortlistFor(db, criteria));
+        : sql.groupMatches(db, grid, criteria, shortlistFor(db, grid, criteria));
 };
 
 // Cells at the edge of the view count whole, so that a cluster keeps its count as the map moves.

@@ -1,6 +1,6 @@
 // Turns the matches of each cell of a map's grid into pins and clusters.
 import { haversineMeters } from "@soraseki/domain/geo.js";
-import { cellsOverBox } from "./grid.js";
+import { cellsOverBox, reachesInto } from "./grid.js";
 import { pinRows } from "./mapSql.js";
 
 // Along the map's longer side. On a phone a cell is then 70 to 155 points tall.
@@ -37,12 +37,6 @@ const spacedApart = (groups, gap) => {
         }
     }
     return markers;
-};
-
-const reachesInto = (view, { north, south, east, west }) => {
-    const sides = [east >= view.west, west <= view.east];
-    const isAbreast = view.west <= view.east ? sides.every(Boolean) : sides.some(Boolean);
-    return isAbreast && north >= view.south && south <= view.north;
 };
 
 const clusterOf = ({ number, count, lat, lng, north, south, east, west }, { shift }) => ({

@@ -12,6 +12,7 @@ export const createSearchPool = ({ db, clock }, worker = new URL("worker.js", im
         minThreads: 0,
         maxThreads: Math.min(Math.max(availableParallelism() - 1, 1), MOST_THREADS),
         idleTimeout: Infinity,
+        resourceLimits: { maxYoungGenerationSizeMb: 6 },
         recordTiming: false,
     });
     return {

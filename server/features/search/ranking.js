@@ -2,20 +2,27 @@
 // time only until the page is full.
 import { BUDGET_BANDS } from "@soraseki/domain/budget.js";
 import { HALF_WAY_ROUND, metersOf } from "./filterSql.js";
+import { reachesInto } from "./grid.js";
 import * as sql from "./listSql.js";
 import { bandOf } from "./traits.js";
 
 const FIRST_RING_METERS = 100;
 const RING_GROWTH = 2;
 
+const isAmid = ({ lat, lng }, bounds) =>
+    reachesInto(bounds, { north: lat, south: lat, east: lng, west: lng });
+
 const nearest = (db, criteria, page) => {
-    const farthest = criteria.meters ?? HALF_WAY_ROUND;
-    const reached = page.after ? metersOf(page.after.rank) : 0;
-    for (let width = FIRST_RING_METERS; reached + width < farthest; width *= RING_GROWTH) {
-        const found = sql.nearestInCircle(db, { ...criteria, meters: reached + width }, page);
+    const { origin, bounds, meters = HALF_WAY_ROUND } = criteria;
+    // Rings from afar would read all that lies on the way.
+    if (bounds && !isAmid(origin, bounds)) return sql.nearest(db, criteria, page);
+
+    const hole = page.after ? metersOf(page.after.rank) : 0;
+    for (let width = FIRST_RING_METERS; hole + width < meters; width *= RING_GROWTH) {
+        const found = sql.nearest(db, { ...criteria, hole, meters: hole + width }, page);
         if (found.length === page.rows) return found;
     }
-    return sql.nearestInCircle(db, { ...criteria, meters: farthest }, page);
+    return sql.nearest(db, { ...criteria, hole }, page);
 };
 
 export const rankedPage = (db, criteria, { byBand, byDistance, after, rows }) => {

@@ -6,6 +6,7 @@ export const createReader = (actions) => {
     const db = new Database(workerData.databaseFile, { readonly: true });
     // Mapped pages are shared by all the threads, and read with no system call.
     db.pragma(`mmap_size = ${2 ** 31}`);
+    db.pragma("cache_size = -4000");
     db.pragma("temp_store = MEMORY");
 
     // One read transaction, so that a count, its page and their cards tell of the same moment.

@@ -1,13 +1,8 @@
-import { genreOf, GENRES } from "@soraseki/domain/genres.js";
-import { genresSuggestedBy } from "@soraseki/domain/searchText.js";
+import { GENRES } from "@soraseki/domain/genres.js";
 import { wholeList } from "../../http/paging.js";
-import { searchPlaces } from "../places/actions.js";
 import { createSearchPool } from "./pool.js";
 import { homeQuery, listQuery, mapQuery, suggestionsQuery } from "./requests.js";
 import * as responses from "./responses.js";
-
-const PLACES_SUGGESTED = 5;
-const GENRES_SUGGESTED = 3;
 
 export default async (app) => {
     const pool = createSearchPool(app.context);
@@ -62,10 +57,6 @@ export default async (app) => {
         access: "public",
         querystring: suggestionsQuery,
         returns: responses.suggestionsResponse,
-        handle: async ({ query }) => ({
-            places: searchPlaces(query.q, PLACES_SUGGESTED),
-            genres: genresSuggestedBy(query.q).slice(0, GENRES_SUGGESTED).map(genreOf),
-            restaurants: JSON.parse(await pool.answer("suggestRestaurants", query)),
-        }),
+        handle: answerWith("suggest"),
     });
 };

@@ -8,11 +8,15 @@ import { tokenQuery } from "./tokens.js";
 import { dayHasSlotSql, firstPlaceOn, hasSlotSql } from "./visitSql.js";
 
 const CELLS_ACROSS = 8;
+const CELLS_ACROSS_RING = 24;
 
 const EVERYWHERE = { cells: [0], shift: 48 };
 
-// Up to this many entries are quicker to fetch one by one than an area is to read.
-const RARE_WORD_ENTRIES = 1500;
+// Fetching an entry by its id costs about as much as reading this many in the order of place.
+const FETCH_COST = 3;
+
+// A word found in more entries fills a page, and reaches the cap, early in any large area.
+const COMMON_WORD_ENTRIES = 6000;
 
 const entries = (index, criteria) => [
     (bind) => `searchEntries e ${index} WHERE ${filterSql(bind, criteria)}`,
@@ -51,8 +55,14 @@ export const inCells = (grid, criteria) => {
     return [...daysInCells(grid, criteria), entriesInCells(grid, criteria, phoneOnly)];
 };
 
-export const inCircle = (criteria) =>
-    inCells(cellsOverCircle(criteria.origin, criteria.meters, CELLS_ACROSS), criteria);
+const areaOf = (criteria) => {
+    const { meters, hole, bounds } = criteria;
+    if (meters !== undefined)
+        return cellsOverCircle(criteria, hole ? CELLS_ACROSS_RING : CELLS_ACROSS);
+    return bounds ? cellsOverBox(bounds, CELLS_ACROSS) : EVERYWHERE;
+};
+
+export const inArea = (criteria) => inCells(areaOf(criteria), criteria);
 
 export const withTokens = (criteria) => [
     (bind) => `searchTokens(${bind(tokenQuery(criteria.words))}) token
@@ -61,23 +71,35 @@ export const withTokens = (criteria) => [
 
 export const byAge = (criteria) => entries("INDEXED BY searchByAge", criteria);
 
-const countWithTokens = value(`
-    SELECT count(*) FROM (SELECT 1 FROM searchTokens(?) LIMIT ${RARE_WORD_ENTRIES})`);
+// Cells finer than any that is summed up count as their share of the one around them.
+const estimateEntries = value(`
+    SELECT total(count) / (1 << max(size.shift - :shift, 0))
+    FROM (
+        SELECT coalesce(max(shift) FILTER (WHERE shift <= :shift), min(shift)) AS shift
+        FROM searchCellSizes
+    ) size
+        CROSS JOIN json_each(:cells) CROSS JOIN searchCells USING (shift)
+    WHERE cell BETWEEN value << :shift >> shift AND (((value + 1) << :shift) - 1) >> shift`);
 
-// Sources that are short wherever the search looks, if the filters give any.
-export const shortlistFor = (db, criteria) => {
+const hasMoreWithTokens = value("SELECT 1 FROM searchTokens(?) LIMIT 1 OFFSET ? + 0");
+
+const areRare = (db, words, { cells, shift }) => {
+    const present = estimateEntries(db, { cells: JSON.stringify(cells), shift });
+    const worthFetching = Math.min(Math.floor(present / FETCH_COST), COMMON_WORD_ENTRIES);
+    return !hasMoreWithTokens(db, tokenQuery(words), worthFetching);
+};
+
+// Sources that are quicker than reading the area, if the filters give any.
+export const shortlistFor = (db, area, criteria) => {
     const { ids, trending, words } = criteria;
     if (ids) return entries("NOT INDEXED", criteria);
     if (trending) return entries("INDEXED BY searchTrending", criteria);
-    const isRare = words.length > 0 && countWithTokens(db, tokenQuery(words)) < RARE_WORD_ENTRIES;
-    return isRare ? withTokens(criteria) : undefined;
+    if (words.length === 0) return undefined;
+    const hasNoOtherWayIn = area === EVERYWHERE && !criteria.visit;
+    return hasNoOtherWayIn || areRare(db, words, area) ? withTokens(criteria) : undefined;
 };
 
 export const sourcesFor = (db, criteria) => {
-    const { meters, bounds, words } = criteria;
-    const shortlist = shortlistFor(db, criteria);
-    if (shortlist) return shortlist;
-    if (meters !== undefined) return inCircle(criteria);
-    if (bounds) return inCells(cellsOverBox(bounds, CELLS_ACROSS), criteria);
-    return words.length > 0 ? withTokens(criteria) : inCells(EVERYWHERE, criteria);
+    const area = areaOf(criteria);
+    return shortlistFor(db, area, criteria) ?? inCells(area, criteria);
 };

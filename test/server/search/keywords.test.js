@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { suggestionsResponse } from "@soraseki/server/features/search/responses.js";
 import { TOKYO_STATION } from "../../support/givens.js";
 import { namesOf, startSearching } from "./searching.js";
 
@@ -46,7 +45,7 @@ test("the search bar suggests places, genres, and restaurants by name", async (t
     const { get, given } = startSearching(t);
     for (const name of [GRILL, "まるやま食堂", "まるやま"]) given.restaurant({ name });
     given.restaurant({ name: "Elsewhere", address: "新宿区まるやま町" });
-    const suggest = async (q) => suggestionsResponse.parse(await get("/suggestions", { q }));
+    const suggest = (q) => get("/suggestions", { q });
 
     const { places, restaurants } = await suggest("新宿");
     assert.deepEqual([places[0].name, namesOf(restaurants)], ["新宿", [GRILL]]);

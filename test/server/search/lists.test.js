@@ -2,7 +2,6 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { insert } from "@soraseki/dev/demo/records.js";
 import { BUDGET_BANDS } from "@soraseki/domain/budget.js";
-import * as responses from "@soraseki/server/features/search/responses.js";
 import { TOKYO_STATION } from "../../support/givens.js";
 import { isoAt } from "../../support/time.js";
 import { BOOK_NOW, boundsAround, metersNorth, namesOf, startSearching } from "./searching.js";
@@ -74,7 +73,7 @@ test("New follows first publication from any place, and Trending starts nearby",
     given.restaurant({ name: "Newer", publishedAt: 2 });
     db.exec("UPDATE restaurants SET status = 'live'");
 
-    const { newest, trending } = responses.homeResponse.parse(await get("/home", TOKYO_STATION));
+    const { newest, trending } = await get("/home", TOKYO_STATION);
     assert.deepEqual(namesOf(newest), ["Newest", "Newer", "Old"]);
     assert.deepEqual(namesOf((await get("/home")).newest), namesOf(newest));
     assert.deepEqual(namesOf(trending), ["Old", "Newest"]);
@@ -111,8 +110,7 @@ test("an empty search is offered only changes that help, each with its true coun
     given.slot(given.restaurant(), "2027-01-08 19:00");
 
     const offered = async (query) => {
-        const answer = await get("/restaurants/alternatives", query);
-        const { items } = responses.alternativesResponse.parse(answer);
+        const { items } = await get("/restaurants/alternatives", query);
         for (const { change, total } of items) {
             const changed = Object.entries({ ...query, ...change }).filter(
                 ([, set]) => set !== null,
