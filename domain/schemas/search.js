@@ -89,3 +89,6 @@ export const searchFiltersSchema = viewpointSchema
         ids,
     })
     .partial();
+
+// The filter form's other values are picked from lists.
+export const filterFormSchema = searchFiltersSchema.pick({ q: true, party: true }).loose();

@@ -1,6 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import * as api from "../api/search";
 import { paged } from "./paged";
+import { queryClient } from "./queryClient";
 
 // Each query has a key of its own, so a late reply can never take the place of a newer one.
 const asking = (name, fetch, query) => ({
@@ -31,7 +32,18 @@ export const useAlternatives = (query) =>
     useQuery({ ...asking("alternatives", api.fetchAlternatives, query), ...fresh });
 
 export const useSuggestions = (query) =>
-    useQuery({ ...asking("suggestions", api.fetchSuggestions, query), ...steady });
+    useQuery({
+        ...asking("suggestions", api.fetchSuggestions, query),
+        ...(query.q ? steady : { enabled: false }),
+    });
 
-export const usePlaces = (q) =>
-    useQuery({ ...asking("places", api.fetchPlaces, { q }), ...steady });
+const placesNamed = (q) => ({ ...asking("places", api.fetchPlaces, { q }), staleTime: Infinity });
+
+export const usePlaces = (q) => useQuery({ ...placesNamed(q), ...steady });
+
+// Undefined when there is none, or no answer; `usePlaces` shows which.
+export const findBestPlace = async (q) => {
+    const query = placesNamed(q);
+    await queryClient.prefetchQuery(query);
+    return queryClient.getQueryData(query.queryKey)?.items[0];
+};

@@ -1,7 +1,7 @@
 import { RADIUS_CHOICES } from "@soraseki/domain/search.js";
-import { diningDayOf } from "@soraseki/domain/time.js";
+import { japanDate } from "@soraseki/domain/time.js";
 import { useMemo } from "react";
-import { useNow } from "./clock";
+import { currentTime, useNow } from "./clock";
 import { createPersisted } from "./persisted";
 
 const TOKYO_STATION = {
@@ -45,18 +45,25 @@ const useStore = createPersisted(
     { partialize: ({ filters, area, followsDiner }) => ({ filters, area, followsDiner }) },
 );
 
+// A remembered date becomes "today" when it comes, and is dropped once it has gone.
+const asOf = (filters, today) => {
+    if (!filters.date || filters.date === "today" || filters.date > today) return filters;
+    return {
+        ...filters,
+        ...(filters.date === today ? { date: "today" } : { date: null, time: null }),
+    };
+};
+
 export const useFilters = () => {
     const filters = useStore((state) => state.filters);
-    const diningDay = useNow(diningDayOf);
-    const hasPassed = filters.date !== "today" && filters.date < diningDay;
-    return useMemo(
-        () => (hasPassed ? { ...filters, date: null, time: null } : filters),
-        [filters, hasPassed],
-    );
+    const today = useNow(japanDate);
+    return useMemo(() => asOf(filters, today), [filters, today]);
 };
 
 export const changeFilters = (changes) =>
-    useStore.setState(({ filters }) => ({ filters: { ...filters, ...changes } }));
+    useStore.setState(({ filters }) => ({
+        filters: { ...asOf(filters, japanDate(currentTime())), ...changes },
+    }));
 
 export const startSearch = (filters) => changeFilters({ ...NO_FILTERS, ...filters });
 
@@ -90,4 +97,14 @@ export const queryOf = ({ radius, reach, genres, ...filters }, { lat, lng, tz },
     const extent = bounds ?? (distance === "anywhere" ? EVERYWHERE : { radius: distance });
     const inForce = Object.entries({ ...filters, genres: genres.join() }).filter(([, set]) => set);
     return { ...Object.fromEntries(inForce), ...extent, lat, lng, tz };
+};
+
+// A change to the API's query, in which null removes a parameter, as a change to the filters.
+export const filterChangesOf = (change) => {
+    const named = Object.keys(NO_FILTERS).filter((name) => name in change);
+    const distance = "lat" in change ? "anywhere" : change.radius;
+    return {
+        ...Object.fromEntries(named.map((name) => [name, change[name] ?? NO_FILTERS[name]])),
+        ...(distance && reaching(distance)),
+    };
 };

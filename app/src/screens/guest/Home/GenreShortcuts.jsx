@@ -1,0 +1,31 @@
+import { GENRE_SLUGS } from "@soraseki/domain/genres.js";
+import { useTranslation } from "react-i18next";
+import Chip from "../../../components/atoms/Chip/Chip";
+import Row from "../../../components/atoms/Row/Row";
+import Stack from "../../../components/atoms/Stack/Stack";
+import SectionLabel from "../../../components/molecules/SectionLabel/SectionLabel";
+import { useFormat } from "../../../utils/useFormat";
+import { styles } from "./styles";
+
+const COMMONEST = GENRE_SLUGS.slice(0, 12);
+
+const GenreShortcuts = ({ onPick }) => {
+    const { t } = useTranslation();
+    const format = useFormat();
+    return (
+        <Stack gap={4} style={styles.inset}>
+            <SectionLabel title={t("search.browseGenres")} />
+            <Row wrap style={styles.genres}>
+                {COMMONEST.map((genre) => (
+                    <Chip
+                        key={genre}
+                        title={format.genres([genre])}
+                        onPress={() => onPick(genre)}
+                    />
+                ))}
+            </Row>
+        </Stack>
+    );
+};
+
+export default GenreShortcuts;
