@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+import { dotted, useFormat } from "../../../utils/useFormat";
+import Stack from "../../atoms/Stack/Stack";
+import Notice from "../Notice/Notice";
+import SectionCard from "../SectionCard/SectionCard";
+import SettingsRow from "../SettingsRow/SettingsRow";
+import StatusPill from "../StatusPill/StatusPill";
+
+// Bookings that still stand at times when the restaurant is now closed. `onOpen` is optional.
+const CutOffBookings = ({ bookings, onOpen }) => {
+    const { t } = useTranslation();
+    const format = useFormat();
+    if (bookings.length === 0) return null;
+    return (
+        <Stack gap={8}>
+            <Notice
+                tone="pending"
+                title={t("slots.cutOff", { count: bookings.length })}
+                message={t("slots.cutOffAdvice")}
+            />
+            <SectionCard>
+                {bookings.map((booking) => (
+                    <SettingsRow
+                        key={booking.id}
+                        title={dotted(
+                            booking.guest.name ?? t("incoming.formerMember"),
+                            format.people(booking.partySize),
+                        )}
+                        subtitle={format.slotDateTime(booking.start)}
+                        onPress={onOpen && (() => onOpen(booking))}
+                    >
+                        <StatusPill status={booking.status} />
+                    </SettingsRow>
+                ))}
+            </SectionCard>
+        </Stack>
+    );
+};
+
+export default CutOffBookings;

@@ -1,0 +1,75 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../../components/atoms/Button/Button";
+import RoundButton from "../../../components/atoms/RoundButton/RoundButton";
+import CutOffBookings from "../../../components/molecules/CutOffBookings/CutOffBookings";
+import Page from "../../../components/molecules/Page/Page";
+import QueryView from "../../../components/molecules/QueryView/QueryView";
+import Screen from "../../../components/molecules/Screen/Screen";
+import { useRefreshOnReturn } from "../../../hooks/useRefreshOnReturn";
+import { useSlotDay } from "../../../queries/managerSlots";
+import AddSlotDialog from "./AddSlotDialog";
+import DayBanner from "./DayBanner";
+import DayControls from "./DayControls";
+import DayTurner from "./DayTurner";
+import EditedNotice from "./EditedNotice";
+import SlotList from "./SlotList";
+
+const SlotDay = ({ navigation, route }) => {
+    const { t } = useTranslation();
+    const { restaurantId, date } = route.params;
+    const query = useSlotDay(restaurantId, date);
+    const [adding, setAdding] = useState(false);
+    useRefreshOnReturn(query);
+
+    const openBookings = (booking) =>
+        navigation.navigate("IncomingBookings", { restaurantId, date, bookingId: booking?.id });
+
+    return (
+        <Screen
+            title={t("slots.dayTitle")}
+            action={
+                <RoundButton
+                    icon="people-outline"
+                    label={t("slots.dayBookings")}
+                    onPress={() => openBookings()}
+                />
+            }
+        >
+            <DayTurner date={date} onChange={(next) => navigation.setParams({ date: next })} />
+            <QueryView query={query}>
+                {(day) => (
+                    <Page
+                        key={day.date}
+                        onRefresh={query.refetch}
+                        footer={
+                            <Button
+                                icon="add"
+                                title={t("slots.addSlot")}
+                                onPress={() => setAdding(true)}
+                            />
+                        }
+                    >
+                        <DayBanner day={day} />
+                        <DayControls restaurantId={restaurantId} day={day} />
+                        <CutOffBookings bookings={day.affectedBookings} onOpen={openBookings} />
+                        <SlotList slots={day.slots} />
+                        {/* Last, or the first seat tap would push the rows from under the finger. */}
+                        {day.edited && day.hasPattern && (
+                            <EditedNotice restaurantId={restaurantId} date={day.date} />
+                        )}
+                        {adding && (
+                            <AddSlotDialog
+                                restaurantId={restaurantId}
+                                day={day}
+                                onClose={() => setAdding(false)}
+                            />
+                        )}
+                    </Page>
+                )}
+            </QueryView>
+        </Screen>
+    );
+};
+
+export default SlotDay;

@@ -1,0 +1,25 @@
+import { StyleSheet } from "react-native";
+import { narrowColumn, palette } from "../../../theme";
+
+export const styles = StyleSheet.create({
+    turnerBar: {
+        backgroundColor: palette.card,
+        borderBottomWidth: 1,
+        borderBottomColor: palette.divider,
+    },
+    turner: { ...narrowColumn, paddingHorizontal: 14 },
+    slot: { paddingRight: 10 },
+    facts: {
+        flex: 1,
+        minHeight: 60,
+        flexDirection: "row",
+        alignItems: "center",
+        paddingLeft: 14,
+        paddingRight: 10,
+        paddingVertical: 8,
+    },
+    time: { marginRight: 6 },
+    // As wide as the stepper that it stands in for.
+    ended: { width: 148 },
+    failure: { marginHorizontal: 10, marginBottom: 10 },
+});

@@ -1,0 +1,116 @@
+import { everyDay } from "@soraseki/dev/demo/records.js";
+import {
+    button,
+    disconnect,
+    expect,
+    expectAccessible,
+    field,
+    test,
+    text,
+} from "../support/browser.js";
+import { dinnerPattern } from "../support/patterns.js";
+
+const seatsOnSale = async (api, restaurant, date) => {
+    const { items } = await api.ok(`GET /restaurants/${restaurant.id}/slots?date=${date}`);
+    return items.map(({ seatsLeft }) => seatsLeft);
+};
+
+// Saturday has twenty seats at 18:00, four of them booked, and twenty at 20:00.
+const openSaturday = async (api, openApp) => {
+    const restaurant = api.given.restaurant();
+    const [as, base] = [restaurant.manager, `/manager/restaurants/${restaurant.id}`];
+    const six = api.given.slot(restaurant, "2027-01-09 18:00", 20);
+    api.given.booking(api.given.user({ displayName: "Mori" }), six, { partySize: 4 });
+    await api.ok(`PUT ${base}/slot-pattern`, { as, body: dinnerPattern() });
+
+    const page = await openApp(`${base}/slots`, { as });
+    await button(page, "Sat 9 Jan · 36 seats on sale").click();
+    return { page, onSale: () => seatsOnSale(api, restaurant, "2027-01-09") };
+};
+
+test("a new manager opens a month of dinner slots in under ten taps", async ({ api, openApp }) => {
+    const restaurant = api.given.restaurant({
+        hours: [...everyDay("11:30", "14:00"), ...everyDay("18:00", "22:00")],
+    });
+    const page = await openApp(`/manager/restaurants/${restaurant.id}/slots`, {
+        as: restaurant.manager,
+    });
+    let taps = 0;
+    const tap = (target) => target.click().then(() => (taps += 1));
+
+    await tap(button(page, "Set up weekly pattern"));
+    await tap(field(page, "Seats in the room"));
+    await page.keyboard.type("20");
+    await tap(button(page, "Remove Lunch"));
+    const intervals = page
+        .getByRole("radiogroup", { name: "Seat guests every" })
+        .getByRole("radio");
+    await expect(intervals).toHaveText([/15 min.*3/, /30 min.*5/, /1 h.*10/, /2 h.*20/]);
+    await tap(intervals.nth(2));
+    await expectAccessible(page);
+    await tap(button(page, "Open 90 days of slots"));
+
+    await expect(text(page, "90 days open")).toBeVisible();
+    await expectAccessible(page);
+    expect(taps).toBeLessThan(10);
+    const { items: days } = await api.ok(`GET /restaurants/${restaurant.id}/days`);
+    expect(days.slice(0, 31).map(({ largestParty }) => largestParty)).toEqual(Array(31).fill(10));
+    expect(await seatsOnSale(api, restaurant, "2027-02-08")).toEqual([10, 10, 10]);
+});
+
+test("rapid seat taps all count on a slow line, and one that fails is shown and undone", async ({
+    api,
+    openApp,
+}) => {
+    const { page, onSale } = await openSaturday(api, openApp);
+    const stepper = page.getByRole("group", { name: "seats left at 18:00" });
+    const fewer = button(page, "Decrease seats left at 18:00");
+
+    let clearLine;
+    const lineIsClear = new Promise((resolve) => (clearLine = resolve));
+    await page.route("**/seats", (route) => lineIsClear.then(() => route.fallback()));
+    await fewer.click({ clickCount: 5 });
+    await expect(stepper).toContainText("11");
+    clearLine();
+    await expect.poll(onSale).toEqual([11, 20]);
+
+    await disconnect(page, api);
+    await fewer.click();
+    await expect(text(page, "A change was not saved")).toBeVisible();
+    await expect(stepper).toContainText("11");
+});
+
+test("a manager edits a day, closes and reopens it, and hands it back to the pattern", async ({
+    api,
+    openApp,
+}) => {
+    const { page, onSale } = await openSaturday(api, openApp);
+
+    await button(page, "Add a slot").click();
+    await field(page, "Time").fill("２０：００");
+    await field(page, "Seats").fill("6");
+    await button(page, "Add").click();
+    await expect(text(page, "There is already a slot at that time")).toBeVisible();
+    await field(page, "Time").fill("2500");
+    await button(page, "Add").click();
+    await expect(text(page, "Sun 01:00 (Sat night)")).toBeVisible();
+
+    await button(page, "Edit the 20:00 slot").click();
+    await button(page, "Remove slot").click();
+    await button(page, "Edit the 18:00 slot").click();
+    await expect(button(page, "Remove slot")).toBeDisabled();
+    await button(page, "Stop sales").click();
+    await expect(text(page, "Stopped")).toBeVisible();
+    expect(await onSale()).toEqual([6]);
+
+    await button(page, "Close this date").click();
+    await expect(text(page, "Mori · 4 people")).toBeVisible();
+    expect(await onSale()).toEqual([]);
+    await expectAccessible(page);
+
+    await button(page, "Reopen date").click();
+    await button(page, "Reset").click();
+    await button(page, "Reset day").click();
+    await button(page, "Back").click();
+    await expect(button(page, "Sat 9 Jan · 36 seats on sale")).toBeVisible();
+});
