@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
     manyLines: { paddingTop: 12, paddingBottom: 12 },
     outline: { borderRadius: radius.control },
     icon: { position: "absolute", left: 13, pointerEvents: "none" },
-    afterIcon: { paddingLeft: 42 },
+    afterIcon: { marginLeft: 26 },
     trailing: { position: "absolute", right: 2 },
-    beforeTrailing: { paddingRight: TOUCH_TARGET + 4 },
+    beforeTrailing: { marginRight: TOUCH_TARGET - 12 },
 });
