@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { TextInput } from "react-native-paper";
 import Icon from "../Icon/Icon";
 import Labelled from "../Labelled/Labelled";
@@ -28,11 +29,12 @@ const Input = ({
                 multiline={multiline}
                 outlineStyle={styles.outline}
                 style={[styles.input, !multiline && styles.oneLine]}
-                contentStyle={[
+                // Flattened, or Paper's inline padding would win in a browser.
+                contentStyle={StyleSheet.flatten([
                     icon && styles.afterIcon,
                     trailing && styles.beforeTrailing,
                     multiline && [styles.manyLines, { minHeight: rows * 24 + 24 }],
-                ]}
+                ])}
                 {...props}
             />
             {icon && <Icon name={icon} tone="muted" style={styles.icon} />}

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import Skeleton from "../../../components/atoms/Skeleton/Skeleton";
 import Spinner from "../../../components/atoms/Spinner/Spinner";
+import Text from "../../../components/atoms/Text/Text";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
 import Notice from "../../../components/molecules/Notice/Notice";
 import PlaceRow from "../../../components/molecules/PlaceRow/PlaceRow";
@@ -76,6 +77,9 @@ const AreaPicker = ({ route }) => {
                     );
                 }}
             </QueryView>
+            <Text variant="caption" centred>
+                {t("search.stationCredit")}
+            </Text>
         </SearchScreen>
     );
 };

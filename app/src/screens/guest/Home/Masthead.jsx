@@ -8,6 +8,7 @@ import Row from "../../../components/atoms/Row/Row";
 import Stack from "../../../components/atoms/Stack/Stack";
 import Text from "../../../components/atoms/Text/Text";
 import Touchable from "../../../components/atoms/Touchable/Touchable";
+import InboxButton from "../../../components/molecules/InboxButton/InboxButton";
 import { useUnreadCount } from "../../../queries/notifications";
 import { usePlace } from "../../../stores/filters";
 import { usePlaceWords } from "../../../utils/usePlaceWords";
@@ -36,16 +37,7 @@ const Masthead = () => {
                         </Text>
                         <Icon name="chevron-down" tone="white" size={14} />
                     </Touchable>
-                    <RoundButton
-                        icon="notifications-outline"
-                        badge={unread}
-                        label={
-                            unread > 0
-                                ? t("search.unreadNotifications", { count: unread })
-                                : t("search.notifications")
-                        }
-                        onPress={() => navigate("Inbox")}
-                    />
+                    <InboxButton unreadCount={unread} />
                 </Row>
                 <Row gap={0} style={styles.searchBar}>
                     <Touchable onPress={() => navigate("Search")} style={styles.searchField}>

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import Row from "../../../components/atoms/Row/Row";
 import Stack from "../../../components/atoms/Stack/Stack";
 import Text from "../../../components/atoms/Text/Text";
+import { isBookNow } from "../../../stores/filters";
 import { dotted } from "../../../utils/useFormat";
 import { TOGGLES, useFilterWords } from "../Filters/useFilterWords";
 import HoursZoneNotice from "./HoursZoneNotice";
@@ -16,9 +17,9 @@ const Summary = ({ filters, found }) => {
     const { date, party, instant, onlineBooking } = filters;
     // Otherwise the count takes in restaurants that book by phone, whose tables we cannot see.
     const haveTables = date && (instant || onlineBooking);
-    const inForce = dotted(
-        ...SPELLED_OUT.map((name) => filters[name] && words[name](filters[name])),
-    );
+    // The title "Book now" already says so.
+    const listed = { ...filters, instant: instant && !isBookNow(filters) };
+    const inForce = dotted(...SPELLED_OUT.map((name) => listed[name] && words[name](listed[name])));
     return (
         <Stack>
             <HoursZoneNotice filtersByHours={filters.openNow} />
