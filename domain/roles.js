@@ -1,4 +1,6 @@
-export const SIGN_UP_ROLES = ["diner", "manager", "reporter"];
+export const ROLES_BY_APPROVAL = ["manager", "reporter"];
+
+export const SIGN_UP_ROLES = ["diner", ...ROLES_BY_APPROVAL];
 
 export const ROLES = [...SIGN_UP_ROLES, "admin"];
 

@@ -7,3 +7,6 @@ export const compactAscii = (text) =>
         .normalize("NFKC")
         .replace(/[\s\u200b-\u200f\u202a-\u202e]/g, "")
         .replace(/[ー−‐-―]/g, "-");
+
+// A code as it is shown: "K7M4 QXR2".
+export const inFours = (code) => code.match(/.{1,4}/g).join(" ");

@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { LANGUAGES } from "../languages.js";
 import { LIMITS } from "../limits.js";
-import { SIGN_UP_ROLES } from "../roles.js";
-import { anyPhone, email, line, optional, withLength } from "./fields.js";
+import { ROLES_BY_APPROVAL, SIGN_UP_ROLES } from "../roles.js";
+import { anyPhone, code, email, line, optional, withLength } from "./fields.js";
 
 const displayName = line({ max: LIMITS.displayName });
 
@@ -24,3 +24,22 @@ export const signInSchema = z.object({ email, password: knownPassword });
 export const profileSchema = z
     .object({ displayName, phone: optional(anyPhone), language: z.enum(LANGUAGES) })
     .partial();
+
+export const applicationSchema = z.object({ role: z.enum(ROLES_BY_APPROVAL) });
+
+export const passwordChangeSchema = z.object({
+    currentPassword: knownPassword,
+    password: newPassword,
+});
+
+export const RESET_CODE = { length: 8, minutes: 30, tries: 5 };
+
+export const resetRequestSchema = z.object({ email });
+
+export const resetSchema = z.object({
+    email,
+    code: code(RESET_CODE.length),
+    password: newPassword,
+});
+
+export const deletionSchema = z.object({ password: knownPassword });

@@ -130,3 +130,13 @@ export const timeOfDay = readWith(
         "時刻を24時間表記で入力してください（例: 18:30）",
     ),
 );
+
+// In any case, with spaces or dashes between its groups.
+export const code = (length) =>
+    readWith(
+        (typed) => {
+            const characters = compactAscii(typed).replaceAll("-", "").toUpperCase();
+            return characters.length === length ? characters : undefined;
+        },
+        saying(`A code has ${length} letters and digits`, `コードは英数字${length}文字です`),
+    );

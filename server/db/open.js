@@ -8,6 +8,8 @@ export const openDatabase = (file) => {
     // With WAL it opens as NORMAL, which can lose an acknowledged booking in a power cut.
     db.pragma("synchronous = FULL");
     db.pragma("foreign_keys = ON");
+    // What an account erases is overwritten in the file, where that costs no extra writes.
+    db.pragma("secure_delete = FAST");
     addIndexFunctions(db);
     migrate(db);
     return db;

@@ -26,6 +26,10 @@ export const pageOf = (rows, limit, keyOf = (row) => [row.id]) => ({
     nextCursor: rows.length > limit ? keyOf(rows[limit - 1]).join("_") : null,
 });
 
+// A page by falling id. `select({ before, limit })` gives the rows whose id is below `before`.
+export const newestFirst = ({ limit, cursor: [before] = [Infinity] }, select) =>
+    pageOf(select({ before, limit: limit + 1 }), limit);
+
 export const wholeList = (items) => ({ items, nextCursor: null });
 
 export const listOf = (item) =>

@@ -6,6 +6,7 @@ import {
     everyDay,
     insert,
 } from "@soraseki/dev/demo/records.js";
+import { DAY } from "@soraseki/domain/time.js";
 import { startSession } from "@soraseki/server/features/accounts/sessionActions.js";
 import { at } from "./time.js";
 
@@ -37,7 +38,7 @@ export const createGivens = (context) => {
     const belonging = (table, defaults) => (restaurant, fields) =>
         asSent(insert(context.db, table, { restaurantId: restaurant.id, ...defaults, ...fields }));
 
-    return {
+    const givens = {
         user,
         // Live, instant and always open, at Tokyo Station. Comes with its signed-in `manager`.
         restaurant: ({ manager = user({ role: "manager" }), ...fields } = {}) => {
@@ -59,6 +60,22 @@ export const createGivens = (context) => {
         slot: (restaurant, japanTime, seatsTotal = 8) =>
             asSent(addSlot(context, restaurant, { start: at(japanTime), seatsTotal })),
         booking: (diner, slot, fields) => asSent(addBooking(context, diner, slot, fields)),
+        // As if earned by one visit.
+        points: (diner, delta) => {
+            const now = context.clock.now();
+            const slot = addSlot(context, givens.restaurant({ status: "hidden" }), {
+                start: now - DAY,
+                seatsTotal: 8,
+            });
+            const bookingId = addBooking(context, diner, slot, { status: "completed" }).id;
+            insert(context.db, "pointEntries", {
+                userId: diner.id,
+                delta,
+                reason: "booking",
+                bookingId,
+                createdAt: now,
+            });
+        },
         course: belonging("courses", {
             name: "Chef's course",
             priceYen: 3800,
@@ -72,4 +89,5 @@ export const createGivens = (context) => {
             validTo: "2027-12-31",
         }),
     };
+    return givens;
 };

@@ -31,6 +31,24 @@ CREATE TABLE sessions (
 CREATE INDEX sessionsByUser ON sessions (userId);
 CREATE INDEX sessionsByExpiry ON sessions (expiresAt);
 
+CREATE TABLE resetCodes (
+    userId INTEGER PRIMARY KEY REFERENCES users,
+    codeHash BLOB NOT NULL,
+    triesLeft INTEGER NOT NULL CHECK (triesLeft >= 0),
+    issuedAt INTEGER NOT NULL
+) STRICT;
+
+-- Recent wrong passwords, by hashes of the email address and of the caller's network address.
+CREATE TABLE passwordGuesses (
+    id INTEGER PRIMARY KEY,
+    account BLOB NOT NULL,
+    address BLOB NOT NULL,
+    createdAt INTEGER NOT NULL
+) STRICT;
+
+CREATE INDEX passwordGuessesByAccount ON passwordGuesses (account);
+CREATE INDEX passwordGuessesByAddress ON passwordGuesses (address);
+
 CREATE TABLE idempotencyKeys (
     userId INTEGER NOT NULL REFERENCES users,
     route TEXT NOT NULL,

@@ -1,7 +1,8 @@
 import { email as emailField } from "@soraseki/domain/schemas/fields.js";
 import { inTransaction } from "../../db/statements.js";
-import { hashPassword, passwordMatches } from "../../services/passwords.js";
-import { accountSuspended, emailTaken, wrongCredentials } from "./refusals.js";
+import { hashPassword } from "../../services/passwords.js";
+import { userWithPassword } from "./guessActions.js";
+import { emailTaken, notADiner, wrongCredentials } from "./refusals.js";
 import { startSession } from "./sessionActions.js";
 import * as sql from "./sql.js";
 
@@ -22,15 +23,20 @@ export const signUp = async (context, { password, ...account }, language) => {
     });
 };
 
-export const signIn = async (context, { email, password }) => {
-    const user = sql.findUserByEmail(context.db, email);
-    if (!(await passwordMatches(password, user?.passwordHash))) throw wrongCredentials();
-    if (user.suspendedAt) throw accountSuspended();
+export const signIn = async (context, credentials, ip) => {
+    const user = await userWithPassword(context, credentials, ip);
+    if (!user) throw wrongCredentials();
     return startSession(context, user);
 };
 
 export const editProfile = ({ db }, user, changes) =>
     inTransaction(db, () => sql.updateProfile(db, { ...sql.findUser(db, user.id), ...changes }));
+
+export const applyForRole = ({ db }, { id }, { role }) =>
+    inTransaction(db, () => {
+        if (sql.findUser(db, id).role !== "diner") throw notADiner();
+        return sql.updateRole(db, { id, role, roleStatus: "pending", rejectionReason: null });
+    });
 
 // For operator commands, which name an account by its typed email address.
 export const accountNamed = (db, typedEmail) => {

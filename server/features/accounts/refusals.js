@@ -14,3 +14,24 @@ export const accountSuspended = refusal(403, "accountSuspended", {
     en: "This account has been suspended.",
     ja: "このアカウントは利用停止中です。",
 });
+
+// Not a 401, which would sign the caller out.
+export const wrongPassword = refusal(403, "wrongPassword", {
+    en: "That is not your current password.",
+    ja: "現在のパスワードが違います。",
+});
+
+export const tooManyGuesses = refusal(429, "tooManyGuesses", (minutes) => ({
+    en: `Too many wrong passwords. Wait ${minutes} minutes, or reset your password.`,
+    ja: `パスワードの誤りが続いています。${minutes}分待つか、パスワードを再設定してください。`,
+}));
+
+export const wrongResetCode = refusal(400, "wrongResetCode", {
+    en: "That code is wrong, used or expired. Check it, or ask for a new one.",
+    ja: "コードが違うか、使用済みまたは期限切れです。確認するか、再発行してください。",
+});
+
+export const notADiner = refusal(422, "notADiner", {
+    en: "This account already has a role, or has asked for one.",
+    ja: "このアカウントはすでに登録済み、または申請中です。",
+});

@@ -17,3 +17,17 @@ export const userResponse = z.object({
 });
 
 export const sessionResponse = z.object({ token: z.string(), user: userResponse });
+
+export const deletionResponse = z.object({
+    upcomingBookings: z.number(),
+    pointsBalance: z.number(),
+    activeVouchers: z.number(),
+    restaurants: z.array(
+        z.object({
+            id,
+            name: z.string(),
+            nameLatin: z.string().nullable(),
+            upcomingBookings: z.number(),
+        }),
+    ),
+});

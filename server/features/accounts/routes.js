@@ -1,6 +1,15 @@
-import { profileSchema, signInSchema, signUpSchema } from "@soraseki/domain/schemas/accounts.js";
-import { editProfile, signIn, signUp } from "./actions.js";
-import { sessionResponse, userResponse } from "./responses.js";
+import {
+    applicationSchema,
+    deletionSchema,
+    profileSchema,
+    signInSchema,
+    signUpSchema,
+} from "@soraseki/domain/schemas/accounts.js";
+import { applyForRole, editProfile, signIn, signUp } from "./actions.js";
+import { deleteAccount, whatDeletionEnds } from "./deletionActions.js";
+import passwordRoutes from "./passwordRoutes.js";
+import { COSTLY } from "./rateLimit.js";
+import { deletionResponse, sessionResponse, userResponse } from "./responses.js";
 import { endSession } from "./sessionActions.js";
 
 export default async (app) => {
@@ -9,6 +18,7 @@ export default async (app) => {
     app.endpoint("POST /auth/signup", {
         summary: "Create an account and sign in",
         access: "public",
+        config: COSTLY,
         body: signUpSchema,
         creates: sessionResponse,
         handle: ({ body, language }) => signUp(context, body, language),
@@ -17,9 +27,10 @@ export default async (app) => {
     app.endpoint("POST /auth/signin", {
         summary: "Sign in",
         access: "public",
+        config: COSTLY,
         body: signInSchema,
         returns: sessionResponse,
-        handle: ({ body }) => signIn(context, body),
+        handle: ({ body, ip }) => signIn(context, body, ip),
     });
 
     app.endpoint("POST /auth/signout", {
@@ -42,4 +53,28 @@ export default async (app) => {
         returns: userResponse,
         handle: ({ user, body }) => editProfile(context, user, body),
     });
+
+    app.endpoint("POST /me/application", {
+        summary: "Ask, as a diner, to become a manager or a reporter",
+        access: "signedIn",
+        body: applicationSchema,
+        returns: userResponse,
+        handle: ({ user, body }) => applyForRole(context, user, body),
+    });
+
+    app.endpoint("GET /me/deletion", {
+        summary: "What deleting the account would end",
+        access: "signedIn",
+        returns: deletionResponse,
+        handle: ({ user }) => whatDeletionEnds(context, user),
+    });
+
+    app.endpoint("DELETE /me", {
+        summary: "Delete the account, cancelling its upcoming bookings",
+        access: "signedIn",
+        body: deletionSchema,
+        handle: ({ user, body, ip }) => deleteAccount(context, user, body, ip),
+    });
+
+    app.register(passwordRoutes);
 };

@@ -1,5 +1,6 @@
 import { DAY, MINUTE } from "@soraseki/domain/time.js";
 import { digest, randomToken } from "../../services/secrets.js";
+import { accountSuspended } from "./refusals.js";
 import * as sql from "./sql.js";
 
 const LIFETIME = 30 * DAY;
@@ -8,6 +9,7 @@ const LIFETIME = 30 * DAY;
 const RENEW_AFTER = 10 * MINUTE;
 
 export const startSession = ({ db, clock }, user) => {
+    if (user.suspendedAt) throw accountSuspended();
     const token = randomToken();
     sql.insertSession(db, {
         tokenHash: digest(token),

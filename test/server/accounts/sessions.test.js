@@ -67,3 +67,25 @@ test("errors are worded in the language that the caller prefers", async (t) => {
     );
     assert.equal((await refusalIn("fr")).message, "password: Use at least 8 characters");
 });
+
+test("a profile's name and phone can change, but not its role or points", async (t) => {
+    const { given, ok } = startApi(t);
+    const as = given.user();
+    const before = await ok("GET /me", { as });
+    const body = {
+        phone: "０９０ー１２３４ー５６７８",
+        role: "admin",
+        pointsBalance: 9000,
+        id: "2",
+    };
+    assert.deepEqual(await ok("PATCH /me", { as, body }), { ...before, phone: "+819012345678" });
+});
+
+test("a diner who asks for another role waits for approval", async (t) => {
+    const { given, call } = startApi(t);
+    const as = given.user();
+    const apply = async (role) => (await call("POST /me/application", { as, body: { role } })).body;
+    assert.equal((await apply("admin")).code, "invalidInput");
+    assert.equal((await apply("manager")).roleStatus, "pending");
+    assert.equal((await apply("reporter")).code, "notADiner");
+});
