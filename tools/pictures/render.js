@@ -26,5 +26,5 @@ const renderRoom = ({ draw }) =>
 export const render = (picture) => {
     seed(picture.name);
     const image = picture.kind === "food" ? renderDish(picture) : renderRoom(picture);
-    return image.jpeg({ quality: 78, mozjpeg: true });
+    return image.jpeg({ quality: 73, mozjpeg: true });
 };

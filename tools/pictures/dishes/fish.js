@@ -27,7 +27,7 @@ import {
 } from "../parts/seafood.js";
 import { greenTea, misoSoup, pickles, riceBowl } from "../parts/sides.js";
 import { omeletteSlice, pumpkin, rice, shiitake } from "../parts/staples.js";
-import { HINOKI, INDIGO, MOSS, OAK, WALNUT } from "../parts/tables.js";
+import { EBONY, HINOKI, INDIGO, MOSS, OAK, WALNUT } from "../parts/tables.js";
 import {
     board,
     bowl,
@@ -144,7 +144,7 @@ export const unadon = {
 };
 
 export const salmonSet = {
-    genres: "teishoku japanese seafood",
+    genres: "japanese teishoku seafood",
     table: WALNUT,
     view: [0, 0, 0, 1.15],
     draw: (pen) => {
@@ -155,5 +155,17 @@ export const salmonSet = {
         riceBowl(pen.at(-280, 200));
         misoSoup(pen.at(280, 190));
         pickles(pen.at(0, 170));
+    },
+};
+
+export const kabayaki = {
+    genres: "unagi",
+    table: EBONY,
+    view: [0, 0, -8, 1.3],
+    draw: (pen) => {
+        const dish = platter(pen, 380, 220, CELADON);
+        row(dish.at(-50, 0), 2, 30, 150).forEach((place) => eel(place));
+        shiso(dish.at(270, 0, -80), 80);
+        wasabi(dish.at(275, 20));
     },
 };

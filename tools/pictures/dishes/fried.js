@@ -42,7 +42,7 @@ export const tonkatsu = {
 };
 
 export const mixedFry = {
-    genres: "tonkatsu yoshoku kushikatsu",
+    genres: "teishoku tonkatsu yoshoku kushikatsu",
     table: INDIGO,
     view: [0, 0, 8, 1.15],
     draw: (pen) => {

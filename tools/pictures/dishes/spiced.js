@@ -9,16 +9,20 @@ import {
     lime,
     redGinger,
     scallions,
+    sesame,
+    shreds,
     sprig,
 } from "../parts/garnish.js";
-import { chunk, cutlet, GLAZED, SIMMERED } from "../parts/meat.js";
-import { greenTea, onTheRocks, riceBowl } from "../parts/sides.js";
-import { broth, potato, rice, tofu } from "../parts/staples.js";
+import { chunk, cutlet, GLAZED, SIMMERED, slice } from "../parts/meat.js";
+import { greenTea, kimchi, onTheRocks, riceBowl } from "../parts/sides.js";
+import { broth, potato, rice, tofu, yolk } from "../parts/staples.js";
 import { CRIMSON, EBONY, INDIGO, MOSS, OAK, WALNUT } from "../parts/tables.js";
 import {
     BLACK,
+    bowl,
     COBALT,
     cup,
+    IRON,
     OATMEAL,
     plate,
     spoon,
@@ -29,7 +33,7 @@ import {
 import { charred, ease, mottled, ringed } from "../relief/paints.js";
 
 const curryRice = (dish) => {
-    dish.pour({ radius: 310, depth: 10, ripple: 1.6, paint: mottled(60, "#6e340c", "#9c5616") });
+    dish.pour({ radius: 310, depth: 10, ripple: 0.9, paint: mottled(60, "#6e340c", "#9c5616") });
     rice(dish.at(-110, -20), 150, 190, { tall: 36 });
     redGinger(dish.at(-170, -120), 24, 26);
 };
@@ -138,5 +142,24 @@ export const cocktails = {
         lime(mojito.at(-30, 20), true);
         sprig(mojito.at(30, -30));
         onTheRocks(pen.at(260, -30), "#a8540c", "#efb040");
+    },
+};
+
+export const bibimbap = {
+    genres: "korean",
+    table: OAK,
+    view: [-60, 0, 0, 1.15],
+    draw: (pen) => {
+        const dish = bowl(pen, 330, IRON);
+        rice(dish, 260);
+        const [beef, pickle, ...greens] = circle(dish, 6, 165).map((place) => place.at(0, 0));
+        greens.forEach((place, i) =>
+            shreds(place, 90, [["#f2801e", "#3f8424", "#f6eab8", "#8a5228"][i]], 4),
+        );
+        scatter(beef, 9, 56).forEach((place) => slice(place, SIMMERED, 44, 20));
+        kimchi(pickle);
+        yolk(dish, 58);
+        sesame(dish, 90, 220);
+        kimchi(plate(pen.at(450, 60), 105, WHITE));
     },
 };

@@ -8,6 +8,7 @@ import {
     herbs,
     leaf,
     lettuce,
+    pepper,
     roe,
     sauce,
     sesame,
@@ -241,5 +242,17 @@ export const berryTart = {
         scatter(dish, 7, 170).forEach((place) => berries(place, 62));
         sugar(dish, 900, 240);
         latte(pen.at(-470, 30), COBALT);
+    },
+};
+
+export const pizzaGarden = {
+    genres: "pizza italian vegetarian",
+    table: MARBLE,
+    view: [-60, 0, 0, 1.2],
+    draw: (pen) => {
+        pizza(plate(pen, 380, BLACK));
+        cherryTomatoes(pen, 14, 240);
+        scatter(pen, 9, 210).forEach((place) => sprig(place));
+        pepper(pen, 160, 260);
     },
 };

@@ -52,13 +52,13 @@ const diningRoom = (genres, { wall, panel, cloth, outside, lamp }) => ({
 });
 
 export const izakayaCounter = counter(
-    "izakaya yakitori yakiniku okonomiyaki korean kushikatsu hotpot teppanyaki seafood",
+    "izakaya yakitori yakiniku okonomiyaki korean kushikatsu hotpot teppanyaki seafood sukiyaki shabushabu",
     {
         wall: "#5e3820",
         top: "#c08f58",
         seat: "#a92317",
         lamp: () => lantern("#d8341c", "酒処"),
-        dishes: "生ビール 日本酒 枝豆 唐揚げ 冷奴 おすすめ",
+        dishes: "焼酎 日本酒 枝豆 唐揚げ 冷奴 おすすめ",
     },
 );
 
@@ -80,7 +80,7 @@ export const ramenShop = counter(
         top: "#c0301e",
         seat: "#c0301e",
         lamp: () => pendant("#b02a1a"),
-        dishes: "名物 大盛り 定食 餃子 ごはん ビール",
+        dishes: "名物 大盛り 定食 餃子 ごはん 麦酒",
     },
 );
 
@@ -92,7 +92,7 @@ export const barCounter = counter("bar steak spanish", {
     dishes: "ワイン ジン ラム カクテル チーズ 生ハム",
 });
 
-export const trattoria = diningRoom("italian pizza spanish mexican curry indian burger", {
+export const trattoria = diningRoom("italian pizza spanish mexican curry indian burger cafe", {
     wall: "#ecc88c",
     panel: "#a8542c",
     cloth: "#c4382c",

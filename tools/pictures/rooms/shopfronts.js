@@ -5,7 +5,6 @@ import {
     PAPER,
     plant,
     shade,
-    shelf,
     tableForTwo,
     TIMBER,
 } from "../flat/fittings.js";
@@ -51,7 +50,7 @@ const awningFront = (genres, { night, wall, awning, sign }) => ({
         scene(
             boards(0, 700, wall),
             lettering(600, 185, 84, PAPER, sign),
-            repeat(2, 110, 310, 624, () => panes(3, 3, 120, "#f9d68c") + put(4, 540, shelf(8))),
+            repeat(2, 110, 310, 624, () => panes(3, 3, 120, "#f9d68c")),
             put(522, 380, panes(2, 4, 80, "#fbe4ac")),
             shade(300, 130),
             repeat(18, 60, 225, 60, (i) =>
@@ -64,7 +63,7 @@ const awningFront = (genres, { night, wall, awning, sign }) => ({
 
 export const norenByDay = norenFront(
     "japanese sushi soba udon tempura tonkatsu unagi kaiseki teishoku seafood sukiyaki shabushabu hotpot ramen gyoza",
-    { cloth: "#223a68", sign: "お食事処", curtain: "味自慢店" },
+    { cloth: "#223a68", sign: "お食事処", curtain: "季節料理" },
 );
 
 export const norenByNight = norenFront(
