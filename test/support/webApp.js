@@ -24,10 +24,9 @@ export const createPhone = async (
     const stored = [
         ["soraseki-dev.phone", JSON.stringify({ apiUrl: api.url, ...settings })],
         ...(as ? [["soraseki-dev.token", as.token]] : []),
-        ...Object.entries({ ...session, ...stores }).map(([name, state]) => [
-            `soraseki.${name}`,
-            storeEntry(state),
-        ]),
+        ...Object.entries({ settings: { welcomed: true }, ...session, ...stores }).map(
+            ([name, state]) => [`soraseki.${name}`, storeEntry(state)],
+        ),
     ];
     return browser.newContext({
         baseURL: webApp.url,

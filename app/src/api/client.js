@@ -48,3 +48,5 @@ client.interceptors.response.use(
         throw new ApiError(error.response);
     },
 );
+
+export const sentOnce = (key) => ({ headers: { "Idempotency-Key": key } });

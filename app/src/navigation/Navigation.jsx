@@ -1,7 +1,12 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+    DefaultTheme,
+    NavigationContainer,
+    useNavigationContainerRef,
+} from "@react-navigation/native";
 import { useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import Crash from "../screens/guest/Crash";
+import { markWelcomed, useSettings } from "../stores/settings";
 import { palette } from "../theme";
 import { linking } from "./linking";
 import RootStack from "./RootStack";
@@ -18,9 +23,20 @@ const theme = {
 
 const Navigation = () => {
     const [hasCrashed, setHasCrashed] = useState(false);
+    const container = useNavigationContainerRef();
+
+    // Someone who came by a link sees what they came for, and is welcomed another time.
+    const welcomeOnce = () => {
+        if (useSettings.getState().welcomed || container.getCurrentRoute().name !== "Home") return;
+        container.navigate("Welcome");
+        markWelcomed();
+    };
+
     return (
         <ErrorBoundary FallbackComponent={Crash} onReset={() => setHasCrashed(true)}>
             <NavigationContainer
+                ref={container}
+                onReady={welcomeOnce}
                 theme={theme}
                 linking={linking}
                 // After a crash the app starts at Home, not at the link that may have caused it.

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect } from "react";
 import { useNotifications } from "../notifications/useNotifications";
-import { useProfileRefresh } from "../queries/session";
+import { useProfile } from "../queries/session";
 import { useSession } from "../stores/session";
 import { gatedLayout } from "./AccessGate";
 import { ROUTES, STACKED } from "./routes";
@@ -20,7 +20,7 @@ const useSignInAfterExpiry = () => {
 
 // Always mounted, so it also holds what must go on whichever screen is open.
 const RootStack = () => {
-    useProfileRefresh();
+    useProfile();
     useSignInAfterExpiry();
     useNotifications();
     return (

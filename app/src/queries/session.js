@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
 import * as api from "../api/session";
 import { beginSession, endSession, updateAccount, useSession } from "../stores/session";
 import { queryClient } from "./queryClient";
@@ -27,12 +27,22 @@ export const forgetDataOfPastAccounts = () =>
         }
     });
 
-// Keeps the stored account up to date, such as when its role is approved.
-export const useProfileRefresh = () => {
-    const { data } = useAccountQuery({ queryKey: [ACCOUNT, "profile"], queryFn: api.fetchProfile });
-    useEffect(() => {
-        if (data) updateAccount(data);
-    }, [data]);
+export const PROFILE = [ACCOUNT, "profile"];
+
+// Keeps the stored account up to date, such as when its role is approved, and the server told of
+// the language to write mail in.
+export const useProfile = () => {
+    const { language } = useTranslation().i18n;
+    return useAccountQuery({
+        queryKey: [...PROFILE, language],
+        queryFn: async () => {
+            const stored = await api.fetchProfile();
+            const user =
+                stored.language === language ? stored : await api.editProfile({ language });
+            updateAccount(user);
+            return user;
+        },
+    });
 };
 
 const meta = { refreshes: [] };
@@ -51,5 +61,5 @@ export const useEditProfile = () =>
     useMutation({
         mutationFn: api.editProfile,
         onSuccess: updateAccount,
-        meta: { refreshes: [[ACCOUNT, "profile"]] },
+        meta: { refreshes: [PROFILE] },
     });

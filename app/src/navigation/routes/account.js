@@ -1,5 +1,19 @@
+import ChangePassword from "../../screens/diner/ChangePassword";
+import DeleteAccount from "../../screens/diner/DeleteAccount";
+import Points from "../../screens/diner/Points";
+import Profile from "../../screens/diner/Profile";
 import Account from "../../screens/guest/Account";
+import RedeemVoucher from "../../screens/manager/RedeemVoucher";
 
 export default {
     Account: { screen: Account, path: "account" },
+    Profile: { screen: Profile, path: "account/profile", access: "signedIn" },
+    ChangePassword: { screen: ChangePassword, path: "account/password", access: "signedIn" },
+    DeleteAccount: { screen: DeleteAccount, path: "account/delete", access: "signedIn" },
+    Points: { screen: Points, path: "points", access: "signedIn" },
+    RedeemVoucher: {
+        screen: RedeemVoucher,
+        path: "manager/restaurants/:restaurantId/redeem",
+        access: "manager",
+    },
 };

@@ -11,7 +11,7 @@ import Page from "../Page/Page";
 import { styles } from "./styles";
 
 // The logo over a white form card, for the screens that lead into an account.
-const AuthFrame = ({ title, children }) => {
+const AuthFrame = ({ title, isFirst, children }) => {
     const { t } = useTranslation();
     return (
         <MeshBackground style={{ paddingTop: useSafeAreaInsets().top }}>
@@ -22,7 +22,7 @@ const AuthFrame = ({ title, children }) => {
                         {t("common.appName")}
                     </Text>
                 </Stack>
-                <BackButton on="photo" style={styles.back} />
+                {!isFirst && <BackButton on="photo" style={styles.back} />}
                 <Card style={styles.card}>
                     <Text variant="headline" role="heading">
                         {title}

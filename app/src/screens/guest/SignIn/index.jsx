@@ -29,6 +29,12 @@ const SignIn = ({ navigation }) => {
                 title={t("auth.toSignUp")}
                 onPress={() => navigation.replace("SignUp", { email: getValues("email") })}
             />
+            <Button
+                kind="plain"
+                small
+                title={t("auth.forgot")}
+                onPress={() => navigation.replace("ResetPassword", { email: getValues("email") })}
+            />
         </AuthFrame>
     );
 };
