@@ -6,6 +6,10 @@ const handlers = new Set();
 
 const fire = (event) => handlers.forEach((handler) => handler(event));
 
+// For tests: what the app has asked for, and a way to fire its handlers.
+const hook = { registered: false, shown: [], scheduled: {}, fire };
+window.localPush = hook;
+
 const tray = document.body.appendChild(document.createElement("div"));
 tray.className = "push-tray";
 
@@ -23,18 +27,13 @@ const display = (message) => {
     fire({ data, tapped: false });
 };
 
-// The test hook. A reminder rings only when `ring(bookingId)` says so.
-const hook = {
-    registered: false,
-    shown: [],
-    scheduled: {},
-    fire,
-    ring: (bookingId) => {
-        display(hook.scheduled[bookingId]);
+setInterval(() => {
+    for (const [bookingId, { at, ...message }] of Object.entries(hook.scheduled)) {
+        if (at > Date.now()) continue;
         delete hook.scheduled[bookingId];
-    },
-};
-window.localPush = hook;
+        display(message);
+    }
+}, 1000);
 
 export const push = {
     register: async () => {

@@ -20,7 +20,7 @@ const Tabs = () => {
             <Icon name={`${TAB_ICONS[name]}${focused ? "" : "-outline"}`} color={color} size={24} />
         ),
         tabBarBadge: (name === "Bookings" && unreadCount) || undefined,
-        tabBarBadgeStyle: { backgroundColor: palette.danger },
+        tabBarBadgeStyle: { backgroundColor: palette.danger, fontFamily: fonts.bold, fontSize: 11 },
         tabBarActiveTintColor: palette.action,
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelPosition: "below-icon",

@@ -7,7 +7,7 @@ import SettingsRow from "../SettingsRow/SettingsRow";
 const EARNS_NOTHING = ["declined", "cancelled", "noShow"];
 
 // What is booked, or about to be. `children` are further rows.
-const BookingFacts = ({ booking, title, hidePoints, children }) => {
+const BookingFacts = ({ booking, title, forStaff, children }) => {
     const { start, partySize, course, coupon, note, status, pointsToEarn } = booking;
     const { t } = useTranslation();
     const format = useFormat();
@@ -27,20 +27,20 @@ const BookingFacts = ({ booking, title, hidePoints, children }) => {
                 <SettingsRow
                     icon="restaurant-outline"
                     title={t("booking.seatOnly")}
-                    subtitle={t("booking.seatOnlyPrice")}
+                    subtitle={!forStaff && t("booking.seatOnlyPrice")}
                 />
             )}
             {coupon && (
                 <SettingsRow
                     icon="ticket-outline"
                     title={coupon.title}
-                    subtitle={coupon.conditions}
+                    subtitle={forStaff ? coupon.conditions : t("common.coupon")}
                 />
             )}
             {!!note && (
                 <SettingsRow icon="create-outline" title={t("booking.note")} subtitle={note} />
             )}
-            {!hidePoints && pointsToEarn > 0 && !EARNS_NOTHING.includes(status) && (
+            {!forStaff && pointsToEarn > 0 && !EARNS_NOTHING.includes(status) && (
                 <SettingsRow
                     icon="sparkles-outline"
                     title={t("booking.points", { count: pointsToEarn })}

@@ -5,27 +5,37 @@ import { FlatList, useWindowDimensions } from "react-native";
 import Row from "../../../components/atoms/Row/Row";
 import ChoiceTile from "../../../components/molecules/ChoiceTile/ChoiceTile";
 import Section from "../../../components/molecules/Section/Section";
+import { GUTTER, narrowColumn, useLayout } from "../../../theme";
 import { dotted, useFormat } from "../../../utils/useFormat";
 import CalendarSheet from "./CalendarSheet";
-import { DAY_WIDTH, GAP } from "./styles";
+import { GAP } from "./styles";
+
+const LEAST_DAY_WIDTH = 60;
+
+// Whole tiles fill the row, the last of them being "More".
+const useStripLayout = () => {
+    const row = Math.min(useLayout().width, narrowColumn.maxWidth) - 2 * GUTTER + GAP;
+    const leastStride = LEAST_DAY_WIDTH * Math.max(1, useWindowDimensions().fontScale) + GAP;
+    const stride = row / Math.max(2, Math.floor(row / leastStride));
+    return { stride, listWidth: row - stride - GAP };
+};
 
 const DateStrip = ({ days, date, onChoose }) => {
     const { t } = useTranslation();
     const format = useFormat();
-    const width = DAY_WIDTH * Math.max(1, useWindowDimensions().fontScale);
-    const stride = width + GAP;
+    const { stride, listWidth } = useStripLayout();
+    const width = stride - GAP;
     const list = useRef(null);
     const scrolled = useRef(0);
-    const [listWidth, setListWidth] = useState(0);
+    const [isLaidOut, setIsLaidOut] = useState(false);
     const [showsCalendar, setShowsCalendar] = useState(false);
 
     const chosenAt = days.findIndex((day) => day.date === date) * stride;
     useEffect(() => {
-        const isInView =
-            chosenAt >= scrolled.current && chosenAt + width <= scrolled.current + listWidth;
-        if (listWidth && !isInView)
-            list.current.scrollToOffset({ offset: chosenAt - (listWidth - width) / 2 });
-    }, [chosenAt, listWidth, width]);
+        const middle = chosenAt + stride / 2 - scrolled.current;
+        if (isLaidOut && (middle < 0 || middle > listWidth))
+            list.current.scrollToOffset({ offset: chosenAt - stride, animated: false });
+    }, [chosenAt, isLaidOut, listWidth, stride]);
 
     const choiceOf = (day) => ({
         label: `${format.date(day.date)}, ${t(`booking.days.${day.status}`)}`,
@@ -58,7 +68,8 @@ const DateStrip = ({ days, date, onChoose }) => {
                         length: stride,
                         offset: stride * index,
                     })}
-                    onLayout={({ nativeEvent }) => setListWidth(nativeEvent.layout.width)}
+                    snapToInterval={stride}
+                    onLayout={() => setIsLaidOut(true)}
                     onScroll={({ nativeEvent }) => {
                         scrolled.current = nativeEvent.contentOffset.x;
                     }}

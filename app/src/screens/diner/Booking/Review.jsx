@@ -1,7 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
-import { answerDeadline, startsClash } from "@soraseki/domain/bookingTerms.js";
+import { answerDeadline, cancelDeadline, startsClash } from "@soraseki/domain/bookingTerms.js";
 import { useTranslation } from "react-i18next";
-import Button from "../../../components/atoms/Button/Button";
 import BookingFacts from "../../../components/molecules/BookingFacts/BookingFacts";
 import CancelTerms from "../../../components/molecules/CancelTerms/CancelTerms";
 import ErrorNotice from "../../../components/molecules/ErrorNotice/ErrorNotice";
@@ -11,6 +10,7 @@ import Sheet from "../../../components/molecules/Sheet/Sheet";
 import { useNow } from "../../../stores/clock";
 import { dotted, useFormat } from "../../../utils/useFormat";
 import { useVisitTime } from "../../../utils/useVisitTime";
+import ConfirmButton from "./ConfirmButton";
 import OtherTimes from "./OtherTimes";
 import { useHeldBookings } from "./useHeldBookings";
 import { useReview } from "./useReview";
@@ -27,13 +27,17 @@ const Review = ({ restaurant, draft, slotsQuery, book, onMove, onClose }) => {
         (held) => startsClash(held.start, draft.start) && !mayBeThisOne(held),
     );
 
+    // Warnings go above the details, where they cannot be scrolled past unseen.
+    const startsSoon = now > cancelDeadline(draft.start);
+    const cancelTerms = <CancelTerms start={draft.start} now={now} />;
+
     const footer = (
         <>
             <ErrorNotice error={error} onRetry={submit} />
             {isTimeLost ? (
                 <OtherTimes query={slotsQuery} draft={draft} onChoose={onMove} onClose={onClose} />
             ) : (
-                <Button
+                <ConfirmButton
                     title={t(restaurant.instantBooking ? "booking.confirm" : "booking.sendRequest")}
                     busy={busy}
                     onPress={submit}
@@ -62,7 +66,7 @@ const Review = ({ restaurant, draft, slotsQuery, book, onMove, onClose }) => {
                     message={dotted(format.name(held.restaurant), format.slotDateTime(held.start))}
                 />
             ))}
-            <CancelTerms start={draft.start} now={now} />
+            {startsSoon && cancelTerms}
             <BookingFacts title={format.name(restaurant)} booking={draft} />
             {restaurant.instantBooking ? (
                 <Notice
@@ -79,6 +83,7 @@ const Review = ({ restaurant, draft, slotsQuery, book, onMove, onClose }) => {
                     })}
                 />
             )}
+            {!startsSoon && cancelTerms}
             {asksForPhone && (
                 <Field
                     control={control}

@@ -1,7 +1,6 @@
 import { StyleSheet } from "react-native";
 
 export const GAP = 8;
-export const DAY_WIDTH = 58;
 
 export const styles = StyleSheet.create({
     calendarDay: { minHeight: 46, alignItems: "center", justifyContent: "center" },

@@ -35,7 +35,7 @@ const GuestDetails = ({ booking, onAsk }) => {
                     message={reason && t("booking.reason", { reason })}
                 />
             )}
-            <BookingFacts booking={booking} hidePoints>
+            <BookingFacts booking={booking} forStaff>
                 <SettingsRow
                     icon="receipt-outline"
                     title={t("booking.reference")}
