@@ -11,6 +11,8 @@ import { createManualClock } from "./manualClock.js";
 
 const OPTIONS = {
     empty: { type: "boolean" },
+    // Loopback unless asked, since the test logins' password is no secret.
+    host: { type: "string", default: "127.0.0.1" },
     now: { type: "string" },
     "no-rate-limit": { type: "boolean" },
 };
@@ -42,7 +44,6 @@ const clockRoute = async (app) => {
     });
 };
 
-// Always on loopback, since the test logins' passwords are no secret.
 export const startDevApi = async ({ PORT }) => {
     const { values: flags } = parseArgs({ options: OPTIONS });
     const folder =
@@ -58,7 +59,7 @@ export const startDevApi = async ({ PORT }) => {
     if (flags.now) app.register(clockRoute);
     if (!flags.empty) await ensureDemoData(app.context);
 
-    const address = await serve(app, { host: "127.0.0.1", port: PORT });
+    const address = await serve(app, { host: flags.host, port: PORT });
     app.jobs.start();
     console.log(`API: ${address}`);
     return address;

@@ -1,9 +1,9 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { createRequire } from "node:module";
 import { createServer } from "node:net";
 import { runCommand } from "@soraseki/server/commands/runCommand.js";
 import { startDevApi } from "./devApi.js";
+import { EXPO_CLI, OFFLINE_EXPO } from "./expo.js";
 import { TEST_LOGINS, TEST_PASSWORD } from "./logins.js";
 
 const APP_PORT = process.env.APP_PORT || "8081";
@@ -20,20 +20,12 @@ const claimAppPort = async () => {
 };
 
 const startExpo = (apiUrl) => {
-    const cli = createRequire(import.meta.url).resolve("expo/bin/cli");
     const expo = spawn(
         process.execPath,
-        [cli, "start", import.meta.dirname, "--web", "--localhost", "--port", APP_PORT],
+        [EXPO_CLI, "start", import.meta.dirname, "--web", "--localhost", "--port", APP_PORT],
         {
             stdio: ["ignore", "inherit", "inherit"],
-            env: {
-                EXPO_OFFLINE: "1",
-                EXPO_NO_TELEMETRY: "1",
-                EXPO_UNSTABLE_HEADLESS: "1",
-                BROWSER: "none",
-                ...process.env,
-                EXPO_PUBLIC_API_URL: apiUrl,
-            },
+            env: { ...process.env, ...OFFLINE_EXPO, EXPO_PUBLIC_API_URL: apiUrl },
         },
     );
     // Neither outlives the other.

@@ -1,5 +1,5 @@
-import { expoExport } from "./expoExport.js";
+import { runExpo } from "./expoCli.js";
 
 export default async () => {
-    await expoExport("dev", ["--platform", "web"]);
+    await runExpo("dev", "export --platform web");
 };

@@ -1,6 +1,6 @@
 import fastifyStatic from "@fastify/static";
 import Fastify from "fastify";
-import { exportFolder } from "./expoExport.js";
+import { exportFolder } from "./expoCli.js";
 
 export const LOOPBACK = { host: "127.0.0.1", port: 0 };
 

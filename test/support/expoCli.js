@@ -1,13 +1,14 @@
 import { execFile } from "node:child_process";
 import { join } from "node:path";
 import { promisify } from "node:util";
+import { EXPO_CLI, OFFLINE_EXPO } from "@soraseki/dev/expo.js";
 
 const root = join(import.meta.dirname, "../..");
 
 export const exportFolder = (project) => join(root, project, "dist");
 
-export const expoExport = (project, options, environment) =>
-    promisify(execFile)("npx", ["expo", "export", ...options], {
+export const runExpo = (project, command, settings) =>
+    promisify(execFile)(process.execPath, [EXPO_CLI, ...command.split(" ")], {
         cwd: join(root, project),
-        env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...environment },
+        env: { ...process.env, ...OFFLINE_EXPO, ...settings },
     });
