@@ -3,8 +3,19 @@ import { diningDaysFor, diningDaySpan, diningInstant, MINUTE } from "./time.js";
 
 // In kilometres.
 export const RADIUS_CHOICES = [0.5, 1, 3, 5];
-export const DEFAULT_RADIUS = 5;
+const DEFAULT_RADIUS = 5;
 export const WIDEST_RADIUS = 50;
+
+// A time alone means today. A point alone means its neighbourhood, unless something else says
+// which restaurants are wanted: then it only gives their distances.
+export const withDefaults = (query) => {
+    const isNearby = "lat" in query && !("north" in query || query.ids || query.trending);
+    return {
+        ...(query.time && { date: "today" }),
+        ...(isNearby && { radius: DEFAULT_RADIUS }),
+        ...query,
+    };
+};
 
 export const SORTS = ["distance", "newest", "budget"];
 

@@ -1,4 +1,4 @@
-import { RADIUS_CHOICES, WIDEST_RADIUS } from "@soraseki/domain/search.js";
+import { RADIUS_CHOICES, WIDEST_RADIUS, withDefaults } from "@soraseki/domain/search.js";
 import { addDays, japanDate } from "@soraseki/domain/time.js";
 import { criteriaOf } from "./criteria.js";
 import { totalOf } from "./listActions.js";
@@ -47,7 +47,7 @@ const lastResorts = (query) =>
 
 export const listAlternatives = (db, query, now) => {
     const countWith = (change) => {
-        const criteria = criteriaOf(changed(query, change), now);
+        const criteria = criteriaOf(withDefaults(changed(query, change)), now);
         return countUpToCap(db, sourcesFor(db, criteria))[0].count;
     };
     const countNow = countWith({});

@@ -5,7 +5,7 @@ import {
     searchSort,
     viewpointSchema,
 } from "@soraseki/domain/schemas/search.js";
-import { DEFAULT_RADIUS, isByDistance, SORTS } from "@soraseki/domain/search.js";
+import { isByDistance, SORTS, withDefaults } from "@soraseki/domain/search.js";
 import { z } from "zod";
 import { pageQuery } from "../../http/paging.js";
 
@@ -42,17 +42,6 @@ const checkTogether = (query, context) => {
 };
 
 const queryOf = (schema) => z.preprocess(tidy, schema.superRefine(checkTogether));
-
-// A time alone means today. A point alone means its neighbourhood, unless something else says
-// which restaurants are wanted: then it only gives their distances.
-const withDefaults = (query) => {
-    const isNearby = "lat" in query && !("north" in query || query.ids || query.trending);
-    return {
-        ...(query.time && { date: "today" }),
-        ...(isNearby && { radius: DEFAULT_RADIUS }),
-        ...query,
-    };
-};
 
 export const listQuery = queryOf(
     searchFiltersSchema.extend({

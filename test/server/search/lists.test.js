@@ -129,6 +129,9 @@ test("an empty search is offered only changes that help, each with its true coun
     assert.deepEqual(await offered(metersNorth(90_000)), [
         ["anywhere", { lat: null, lng: null, radius: null }],
     ]);
+    assert.deepEqual(await offered({ ...metersNorth(90_000), trending: true }), [
+        ["clearAll", { trending: null, lat: null, lng: null }],
+    ]);
     assert.deepEqual(await offered({ ...TOKYO_STATION, q: "nothing", genres: "thai" }), [
         ["clearAll", { q: null, genres: null }],
     ]);
