@@ -1,7 +1,8 @@
 import { availableParallelism } from "node:os";
 import { Piscina } from "piscina";
 
-const MOST_THREADS = 4;
+// Each takes about 45 MB.
+const MOST_THREADS = 3;
 
 // Searches run on threads of their own, so that no booking waits behind one. A core is left for
 // the main thread, and no thread starts before the first search.
@@ -12,7 +13,8 @@ export const createSearchPool = ({ db, clock }, worker = new URL("worker.js", im
         minThreads: 0,
         maxThreads: Math.min(Math.max(availableParallelism() - 1, 1), MOST_THREADS),
         idleTimeout: Infinity,
-        resourceLimits: { maxYoungGenerationSizeMb: 6 },
+        // A thread keeps little, but with a roomy heap it lets garbage pile up.
+        resourceLimits: { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 96 },
         recordTiming: false,
     });
     return {
