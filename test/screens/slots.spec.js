@@ -99,6 +99,11 @@ test("a manager edits a day, closes and reopens it, and hands it back to the pat
     await button(page, "Remove slot").click();
     await button(page, "Edit the 18:00 slot").click();
     await expect(button(page, "Remove slot")).toBeDisabled();
+    await page.getByRole("button", { name: /^Seats 4 seats booked/ }).click();
+    await field(page, "Seats").fill("3");
+    await button(page, "Save").click();
+    await expect(page.getByRole("alert")).toContainText("the 4 already booked");
+    await button(page, "Cancel").click();
     await button(page, "Stop sales").click();
     await expect(text(page, "Stopped")).toBeVisible();
     expect(await onSale()).toEqual([6]);
@@ -113,4 +118,38 @@ test("a manager edits a day, closes and reopens it, and hands it back to the pat
     await button(page, "Reset day").click();
     await button(page, "Back").click();
     await expect(button(page, "Sat 9 Jan · 36 seats on sale")).toBeVisible();
+});
+
+test("the pattern editor says what is wrong, and guards what was typed", async ({
+    api,
+    openApp,
+}) => {
+    const restaurant = api.given.restaurant({ hours: everyDay("11:00", "23:00") });
+    const page = await openApp(`/manager/restaurants/${restaurant.id}/slots`, {
+        as: restaurant.manager,
+    });
+    const [lastLunch, lastDinner] = [0, 1].map((place) => field(page, "Last seating").nth(place));
+    const overlap = text(page, "These times overlap another sitting on the same day");
+
+    await button(page, "Set up weekly pattern").click();
+    await lastLunch.fill("1730");
+    await button(page, "Open 90 days of slots").click();
+    await expect(text(page, "Required")).toBeVisible();
+    await expect(overlap).toBeVisible();
+    await button(page, "Back").click();
+    await button(page, "Keep editing").click();
+
+    await field(page, "Seats in the room").fill("１２席");
+    await button(page, "Remove Lunch").click();
+    await expect(overlap).toBeHidden();
+    await button(page, "Add a sitting").click();
+    await expect(field(page, "First seating").last()).toHaveValue("11:00");
+    await button(page, "Match opening hours").click();
+    await lastDinner.fill("24:00");
+    await expect(page.getByText("outside your opening hours")).toBeVisible();
+    await button(page, "Open 90 days of slots").click();
+
+    await button(page, "Delete weekly pattern").click();
+    await button(page, "Delete").click();
+    await expect(text(page, "Not on sale")).toBeVisible();
 });

@@ -131,3 +131,21 @@ test("deleting the pattern leaves only booked slots and edited days", async (t) 
     assert.deepEqual([pattern, days.map(({ slots }) => slots).filter(Boolean)], [null, [1, 3]]);
     assert.equal((await call(`POST ${base}/days/2027-01-11/reset`, { as })).body.code, "noPattern");
 });
+
+test("search offers what the pattern and each edit leave on sale", async (t) => {
+    const { ok, savePattern, slotsOnSale, changeSlot, removeSlot } = startRestaurant(t);
+    const offeredTo = async (party) =>
+        (await ok(`GET /restaurants?date=${SATURDAY}&party=${party}`)).items.flatMap(
+            ({ nextSlots }) => nextSlots.map(({ id }) => id),
+        );
+
+    await savePattern(dinnerPattern({}, 4));
+    const [six, eight] = await slotsOnSale(SATURDAY);
+    assert.deepEqual(await offeredTo(6), []);
+    await savePattern(dinnerPattern());
+    assert.deepEqual(await offeredTo(6), [six.id, eight.id]);
+    await changeSlot(six, { stopped: true });
+    assert.deepEqual(await offeredTo(6), [eight.id]);
+    await removeSlot(eight);
+    assert.deepEqual(await offeredTo(1), []);
+});

@@ -1,3 +1,6 @@
+import { isApprovedAs } from "@soraseki/domain/roles.js";
+import { calendarDate } from "@soraseki/domain/schemas/fields.js";
+import { diningDayOf } from "@soraseki/domain/time.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/atoms/Button/Button";
@@ -8,16 +11,21 @@ import QueryView from "../../../components/molecules/QueryView/QueryView";
 import Screen from "../../../components/molecules/Screen/Screen";
 import { useRefreshOnReturn } from "../../../hooks/useRefreshOnReturn";
 import { useSlotDay } from "../../../queries/managerSlots";
+import { useNow } from "../../../stores/clock";
+import { useUser } from "../../../stores/session";
+import DayBar from "../IncomingBookings/DayBar";
 import AddSlotDialog from "./AddSlotDialog";
 import DayBanner from "./DayBanner";
 import DayControls from "./DayControls";
-import DayTurner from "./DayTurner";
 import EditedNotice from "./EditedNotice";
 import SlotList from "./SlotList";
 
 const SlotDay = ({ navigation, route }) => {
     const { t } = useTranslation();
-    const { restaurantId, date } = route.params;
+    const { restaurantId } = route.params;
+    const today = useNow(diningDayOf);
+    const date = calendarDate.catch(today).parse(route.params.date);
+    const takesBookings = isApprovedAs(useUser(), "manager");
     const query = useSlotDay(restaurantId, date);
     const [adding, setAdding] = useState(false);
     useRefreshOnReturn(query);
@@ -29,14 +37,20 @@ const SlotDay = ({ navigation, route }) => {
         <Screen
             title={t("slots.dayTitle")}
             action={
-                <RoundButton
-                    icon="people-outline"
-                    label={t("slots.dayBookings")}
-                    onPress={() => openBookings()}
-                />
+                takesBookings && (
+                    <RoundButton
+                        icon="people-outline"
+                        label={t("slots.dayBookings")}
+                        onPress={() => openBookings()}
+                    />
+                )
             }
         >
-            <DayTurner date={date} onChange={(next) => navigation.setParams({ date: next })} />
+            <DayBar
+                date={date}
+                today={today}
+                onChange={(next) => navigation.setParams({ date: next })}
+            />
             <QueryView query={query}>
                 {(day) => (
                     <Page

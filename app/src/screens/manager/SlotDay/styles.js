@@ -1,13 +1,6 @@
 import { StyleSheet } from "react-native";
-import { narrowColumn, palette } from "../../../theme";
 
 export const styles = StyleSheet.create({
-    turnerBar: {
-        backgroundColor: palette.card,
-        borderBottomWidth: 1,
-        borderBottomColor: palette.divider,
-    },
-    turner: { ...narrowColumn, paddingHorizontal: 14 },
     slot: { paddingRight: 10 },
     facts: {
         flex: 1,
