@@ -16,3 +16,6 @@ export const isInJapan = ({ lat, lng }) =>
         ({ south, north, west, east }) =>
             lat >= south && lat <= north && lng >= west && lng <= east,
     );
+
+// Where a map or a search starts when nothing better is known.
+export const TOKYO_STATION_POINT = { lat: 35.681236, lng: 139.767125 };

@@ -1,7 +1,12 @@
 const KEY = "soraseki-dev.phone";
 
 // `place` is "tokyo", "browser", "denied", "off", "noFix" or { lat, lng }.
-const DEFAULTS = { place: "tokyo", hasDialer: false, apiUrl: process.env.EXPO_PUBLIC_API_URL };
+const DEFAULTS = {
+    place: "tokyo",
+    hasDialer: false,
+    hasMap: true,
+    apiUrl: process.env.EXPO_PUBLIC_API_URL,
+};
 
 const changed = () => JSON.parse(localStorage.getItem(KEY));
 

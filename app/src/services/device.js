@@ -12,6 +12,7 @@ import { createContext, use } from "react";
  * @property {(phone: string) => Promise<void>} dial Rejects when there is no dialer.
  * @property {(asset: object) => object} formFile A picked photo, as FormData takes it.
  * @property {{raise, restore}} brightness Of the screen; calls take effect in the order made.
+ * @property {?Function} Map See map.js.
  * @property {Function} DateTimePicker Open while mounted. Props: `mode` ("date" or "time"),
  *     `title`, `value`, `min` and `max` ("YYYY-MM-DD" or "HH:mm"), `onPick(value)`, and
  *     `onClose()`, which also follows a pick.
