@@ -1,5 +1,6 @@
+import { onlineManager } from "@tanstack/react-query";
 import { Image } from "expo-image";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useDevice } from "../../../services/device";
 import Gradient from "../Gradient/Gradient";
 import Icon from "../Icon/Icon";
@@ -11,6 +12,7 @@ import { styles } from "./styles";
 const Photo = ({ path, label = "", style, ...props }) => {
     const { apiUrl } = useDevice();
     const [failedPath, setFailedPath] = useState();
+    useEffect(() => onlineManager.subscribe((isOnline) => isOnline && setFailedPath()), []);
     if (!path || path === failedPath) {
         return (
             <Gradient kind="pastel" style={[styles.table, style]}>

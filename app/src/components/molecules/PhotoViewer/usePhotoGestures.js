@@ -16,6 +16,7 @@ export const usePhotoGestures = ({ index, count, width, height, shape, onIndex, 
     const stripX = useSharedValue(-index * width);
     const pull = useSharedValue(0);
     const zoom = useSharedValue(WHOLE);
+    const touchedAt = useSharedValue({ x: 0, y: 0 });
     const drag = useSharedValue("swipe");
 
     useEffect(() => {
@@ -58,9 +59,11 @@ export const usePhotoGestures = ({ index, count, width, height, shape, onIndex, 
 
     const pan = Gesture.Pan()
         .averageTouches(true)
-        .onStart(({ numberOfPointers, velocityX, velocityY }) => {
+        .onBegin(({ x, y }) => touchedAt.set({ x, y }))
+        .onStart(({ numberOfPointers, x, y }) => {
+            const from = touchedAt.get();
             if (zoom.get().scale > 1 || numberOfPointers > 1) drag.set("move");
-            else drag.set(Math.abs(velocityY) > Math.abs(velocityX) ? "pull" : "swipe");
+            else drag.set(Math.abs(y - from.y) > Math.abs(x - from.x) ? "pull" : "swipe");
         })
         .onChange(({ changeX, changeY }) => {
             const { scale, x, y } = zoom.get();

@@ -5,10 +5,14 @@ import Photo from "../../../components/atoms/Photo/Photo";
 import Row from "../../../components/atoms/Row/Row";
 import Stack from "../../../components/atoms/Stack/Stack";
 import Text from "../../../components/atoms/Text/Text";
+import { useLayout } from "../../../theme";
 import { dotted, useFormat } from "../../../utils/useFormat";
 import { useIsAbroad } from "../../../utils/useIsAbroad";
 import Instruction from "./Instruction";
 import { styles } from "./styles";
+
+// On a short phone the photo gives way, so that the staff see the whole card at once.
+const photoHeightFor = (height) => height * (height < 700 ? 0.13 : 0.18);
 
 const Fact = ({ label, value, align }) => (
     <Stack gap={0} align={align}>
@@ -22,11 +26,12 @@ const CouponCard = (props) => {
     const { t } = useTranslation();
     const format = useFormat();
     const isAbroad = useIsAbroad();
+    const { height } = useLayout();
     const otherName = format.otherName(restaurant);
     const isAttached = booking && standing !== "awaitingAnswer";
     return (
         <Card flush style={styles.card}>
-            <Photo path={restaurant.cover?.cardUrl} style={styles.photo} />
+            <Photo path={restaurant.cover?.cardUrl} style={{ height: photoHeightFor(height) }} />
             <Stack style={styles.offer}>
                 <View>
                     <Text variant="label" centred>

@@ -6,7 +6,7 @@ import { useFormat } from "../../../utils/useFormat";
 import { styles } from "./styles";
 
 // What to do with the coupon: show it, or what must happen first.
-const Instruction = ({ coupon, restaurant, booking, standing }) => {
+const Instruction = ({ coupon, restaurant, standing }) => {
     const { t, i18n } = useTranslation();
     const format = useFormat();
     if (standing === "usable") {
@@ -27,7 +27,7 @@ const Instruction = ({ coupon, restaurant, booking, standing }) => {
         <Notice
             tone="pending"
             title={t(key, { date: format.fullDate(coupon.validFrom) })}
-            message={t(`${key}Message`, { reference: booking?.reference })}
+            message={t(`${key}Message`)}
         />
     );
 };

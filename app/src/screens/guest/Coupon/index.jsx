@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
 import LoadingCards from "../../../components/molecules/LoadingCards/LoadingCards";
@@ -5,7 +6,6 @@ import QueryView from "../../../components/molecules/QueryView/QueryView";
 import Screen from "../../../components/molecules/Screen/Screen";
 import { useBooking, useBookings } from "../../../queries/bookings";
 import { useRestaurant } from "../../../queries/restaurants";
-import { useAccount } from "../../../stores/session";
 import CouponView from "./CouponView";
 
 const loading = <LoadingCards count={1} photo />;
@@ -14,13 +14,31 @@ const loading = <LoadingCards count={1} photo />;
 const withoutWarning = (query) =>
     query.data && query.error?.isOffline ? { data: query.data } : query;
 
-const BookedCoupon = ({ bookingId }) => (
-    <QueryView query={withoutWarning(useBooking(bookingId))} loading={loading}>
-        {(booking) => (
-            <CouponView coupon={booking.coupon} restaurant={booking.restaurant} booking={booking} />
-        )}
-    </QueryView>
-);
+const BookedCoupon = ({ bookingId }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const query = useBooking(bookingId);
+    if (!query.data && !query.isEnabled) {
+        return (
+            <EmptyState
+                icon="ticket-outline"
+                title={t("auth.needed")}
+                action={{ title: t("auth.signIn"), onPress: () => navigation.navigate("SignIn") }}
+            />
+        );
+    }
+    return (
+        <QueryView query={withoutWarning(query)} loading={loading}>
+            {(booking) => (
+                <CouponView
+                    coupon={booking.coupon}
+                    restaurant={booking.restaurant}
+                    booking={booking}
+                />
+            )}
+        </QueryView>
+    );
+};
 
 const OfferedCoupon = ({ restaurantId, couponId }) => {
     const query = useRestaurant(restaurantId);
@@ -44,24 +62,11 @@ const OfferedCoupon = ({ restaurantId, couponId }) => {
     );
 };
 
-const Coupon = ({ navigation, route: { params = {} } }) => {
+const Coupon = ({ route: { params } }) => {
     const { t } = useTranslation();
-    const account = useAccount();
-    const Source = params.bookingId ? BookedCoupon : OfferedCoupon;
     return (
         <Screen title={t("common.coupon")}>
-            {params.bookingId && !account ? (
-                <EmptyState
-                    icon="ticket-outline"
-                    title={t("auth.needed")}
-                    action={{
-                        title: t("auth.signIn"),
-                        onPress: () => navigation.navigate("SignIn"),
-                    }}
-                />
-            ) : (
-                <Source {...params} />
-            )}
+            {params?.bookingId ? <BookedCoupon {...params} /> : <OfferedCoupon {...params} />}
         </Screen>
     );
 };

@@ -2,9 +2,8 @@ import { StyleSheet } from "react-native";
 import { palette, radius } from "../../../theme";
 
 export const styles = StyleSheet.create({
-    page: { maxWidth: 480, padding: 20, marginTop: 8 },
+    page: { maxWidth: 480, marginTop: 8 },
     card: { borderRadius: radius.dialog, boxShadow: "0 6px 16px rgba(0, 0, 0, 0.22)" },
-    photo: { height: 150 },
     offer: { padding: 20 },
     // iOS dashes only a border that goes all the way round, so this shows the top of one.
     tear: { height: 2, overflow: "hidden" },
@@ -18,6 +17,7 @@ export const styles = StyleSheet.create({
     stub: { padding: 20, paddingTop: 16 },
     instruction: {
         paddingVertical: 12,
+        paddingHorizontal: 4,
         borderRadius: radius.control,
         backgroundColor: palette.tint,
     },

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Skeleton from "../../../components/atoms/Skeleton/Skeleton";
@@ -17,6 +18,12 @@ const RestaurantView = ({ query: { data, error, refetch }, isPreview }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const gallerySize = useGallerySize();
+    const [recoveries, setRecoveries] = useState(0);
+
+    // The page starts afresh, so that the pictures that failed with it load too.
+    const retry = async () => {
+        if ((await refetch()).isSuccess) setRecoveries((count) => count + 1);
+    };
 
     if (error && !(data && error.isOffline)) {
         return (
@@ -41,11 +48,11 @@ const RestaurantView = ({ query: { data, error, refetch }, isPreview }) => {
         <View style={styles.screen}>
             {data ? (
                 <RestaurantPage
-                    key={data.id}
+                    key={`${data.id}-${recoveries}`}
                     restaurant={data}
                     isPreview={isPreview}
                     error={error}
-                    onRefresh={refetch}
+                    onRefresh={error ? retry : refetch}
                 />
             ) : (
                 <>

@@ -4,7 +4,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Stack from "../../../components/atoms/Stack/Stack";
 import Text from "../../../components/atoms/Text/Text";
-import Notice from "../../../components/molecules/Notice/Notice";
 import RestaurantTags from "../../../components/molecules/RestaurantTags/RestaurantTags";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
@@ -64,17 +63,16 @@ const Summary = ({ restaurant, book, open }) => {
                     subtitle={address}
                     onPress={() => open("Access")}
                 />
+                {hours.followsOtherClock && (
+                    <SettingsRow
+                        icon="globe-outline"
+                        tone="pending"
+                        title={t("search.useJapanTime")}
+                        subtitle={t("search.phoneClock")}
+                        onPress={() => chooseJapanTime(true)}
+                    />
+                )}
             </SectionCard>
-            {hours.followsOtherClock && (
-                <Notice
-                    icon="globe-outline"
-                    message={t("search.phoneClock")}
-                    action={{
-                        title: t("search.useJapanTime"),
-                        onPress: () => chooseJapanTime(true),
-                    }}
-                />
-            )}
             {showsWeek && (
                 <HoursSheet
                     restaurant={restaurant}
