@@ -21,7 +21,9 @@ const ReportCard = ({ report: { title, body, photos, reporterName, visitDate } }
             <Row>
                 <IconTile icon="person" round />
                 <Stack gap={0} fill>
-                    <Text variant="tag">{reporterName}</Text>
+                    <Text variant="tag">
+                        {reporterName || t("restaurant.reports.formerMember")}
+                    </Text>
                     <Text variant="caption">
                         {t("restaurant.reports.visited", { date: format.fullDate(visitDate) })}
                     </Text>
