@@ -16,7 +16,8 @@ import validation from "./plugins/validation.js";
 
 const PLUGINS = [serverTime, language, errors, validation, limits, access, endpoint];
 
-// Builds the API without listening or starting its jobs. `mail` and `sms` are optional senders.
+// Builds the API without listening or starting its jobs. `mail` and `sms` are optional senders,
+// and `beforeRoutes(app)` may add what has to see every route.
 export const buildServer = ({
     db,
     photoFolder,
@@ -26,6 +27,7 @@ export const buildServer = ({
     rateLimits = true,
     trustProxy = false,
     logger = false,
+    beforeRoutes,
 }) => {
     const app = Fastify({
         logger,
@@ -47,6 +49,7 @@ export const buildServer = ({
     });
     app.register(helmet, { crossOriginResourcePolicy: { policy: "cross-origin" } });
     for (const plugin of PLUGINS) app.register(plugin);
+    beforeRoutes?.(app);
 
     app.register(autoload, {
         dir: join(import.meta.dirname, "features"),

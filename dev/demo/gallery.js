@@ -32,7 +32,7 @@ export const galleryFor = ({ cuisine, round }) => {
     );
     const mains = fitting.filter(({ kind, side }) => kind === "food" && !side);
     const own = mains.filter(({ genres }) => genres[0] === genre);
-    const covers = rotated(own.length > 0 ? own : mains, round);
+    const covers = rotated(own.length > 1 ? own : mains.slice(0, 3), round);
     const food = [...new Set([...covers, ...fitting.filter(({ kind }) => kind === "food")])];
     return [...food.slice(0, 6), ...fitting.filter(({ kind }) => kind !== "food").slice(0, 4)];
 };

@@ -4,10 +4,7 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-const optionsWith = (settings) => ({
-    cwd: join(import.meta.dirname, "../.."),
-    env: { PORT: "0", ...settings },
-});
+const optionsWith = (settings) => ({ env: { PORT: "0", ...settings } });
 
 export const temporaryFolder = (test) => {
     const folder = mkdtempSync(join(tmpdir(), "soraseki-test-"));
