@@ -17,11 +17,12 @@ jest.mock("expo-constants", () => ({
     ...jest.requireActual("expo-constants"),
     default: { executionEnvironment: "bare", linkingUri: "soraseki://" },
 }));
-jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 jest.mock("expo-notifications", () => ({
-    ...jest.requireActual("expo-notifications"),
+    AndroidImportance: {},
+    addNotificationReceivedListener: () => ({ remove: () => {} }),
+    addNotificationResponseReceivedListener: () => ({ remove: () => {} }),
+    setNotificationHandler: () => {},
     getLastNotificationResponse: () => null,
-    getAllScheduledNotificationsAsync: async () => [],
     requestPermissionsAsync: async () => ({ granted: true }),
     setNotificationChannelAsync: async () => null,
 }));
