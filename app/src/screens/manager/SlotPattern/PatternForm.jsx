@@ -3,12 +3,10 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/atoms/Button/Button";
 import Card from "../../../components/atoms/Card/Card";
 import Stack from "../../../components/atoms/Stack/Stack";
-import ErrorNotice from "../../../components/molecules/ErrorNotice/ErrorNotice";
 import Field from "../../../components/molecules/Field/Field";
+import FormPage from "../../../components/molecules/FormPage/FormPage";
 import Notice from "../../../components/molecules/Notice/Notice";
-import Page from "../../../components/molecules/Page/Page";
 import Section from "../../../components/molecules/Section/Section";
-import UnsavedGuard from "../../../components/molecules/UnsavedGuard/UnsavedGuard";
 import { dotted } from "../../../utils/useFormat";
 import { useIsAbroad } from "../../../utils/useIsAbroad";
 import SittingCard from "./SittingCard";
@@ -24,24 +22,12 @@ const PatternForm = ({ restaurantId, calendar }) => {
     const { control } = form;
     const { hours } = calendar.restaurant;
     const editedDays = calendar.days.filter(({ edited }) => edited).length;
-
-    const footer = (
-        <>
-            <ErrorNotice error={form.error} onRetry={form.submit} />
-            <Button
-                title={
-                    calendar.pattern
-                        ? t("slots.savePattern")
-                        : t("slots.openSlots", { days: LIMITS.daysAhead })
-                }
-                busy={form.busy}
-                onPress={form.submit}
-            />
-        </>
-    );
+    const title = calendar.pattern
+        ? t("slots.savePattern")
+        : t("slots.openSlots", { days: LIMITS.daysAhead });
 
     return (
-        <Page footer={footer}>
+        <FormPage form={form} button={{ title }}>
             <Card>
                 <Field
                     control={control}
@@ -81,8 +67,7 @@ const PatternForm = ({ restaurantId, calendar }) => {
             {(calendar.pattern || editedDays > 0) && (
                 <Notice message={t("slots.leftAlone", { count: editedDays })} />
             )}
-            <UnsavedGuard control={control} />
-        </Page>
+        </FormPage>
     );
 };
 
