@@ -1,3 +1,5 @@
+import { LIMITS } from "./limits.js";
+
 export const EARTH_RADIUS_METERS = 6_371_000;
 
 // The pace that Japanese listings use for "minutes from the station".
@@ -15,3 +17,6 @@ export const haversineMeters = (from, to) => {
 };
 
 export const walkMinutesFor = (meters) => Math.max(1, Math.ceil(meters / WALK_METERS_PER_MINUTE));
+
+// An island may be hundreds of kilometres from its nearest railway.
+export const isWalkable = ({ walkMeters }) => walkMeters <= LIMITS.walkMeters;

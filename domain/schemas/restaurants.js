@@ -30,6 +30,8 @@ const position = { lat: field.decimal(-90, 90), lng: field.decimal(-180, 180) };
 const restaurantName = field.line({ max: LIMITS.restaurantName });
 const stationName = field.line({ max: LIMITS.stationName });
 
+export const walkMetersSchema = field.integer(0, LIMITS.walkMeters);
+
 export const profileSchemas = recordSchemas({
     fields: {
         name: restaurantName,
@@ -48,7 +50,7 @@ export const profileSchemas = recordSchemas({
                 name: stationName,
                 nameLatin: field.optional(stationName),
                 ...position,
-                walkMeters: field.optional(field.integer(0, LIMITS.walkMeters)),
+                walkMeters: field.optional(walkMetersSchema),
                 walkMinutes: field.optional(field.integer(0, walkMinutesFor(LIMITS.walkMeters))),
             })
             .nullish(),
@@ -62,7 +64,7 @@ export const profileSchemas = recordSchemas({
             "instantBooking",
             ({ onlineBooking, instantBooking }) => onlineBooking || !instantBooking,
             "Instant booking needs online booking to be on",
-            "即時予約を使うには、ネット予約をオンにしてください",
+            "即予約を使うには、ネット予約をオンにしてください",
         ),
     ],
 });

@@ -22,6 +22,9 @@ const findPosition = (location) =>
             .finally(() => clearTimeout(deadline));
     });
 
+export const askPosition = async (location) =>
+    (await location.askPermission()) ? findPosition(location) : { reason: "denied" };
+
 const moveTo = (position) => {
     const spot = currentSpot();
     if (spot?.kind !== "here" || haversineMeters(spot, position) > JITTER_METERS)
@@ -37,9 +40,7 @@ export const useLocate = () => {
 
     const locate = async (pickerParams) => {
         setLocating(true);
-        const { position, reason } = (await location.askPermission())
-            ? await findPosition(location)
-            : { reason: "denied" };
+        const { position, reason } = await askPosition(location);
         setLocating(false);
         // The diner has gone on to something else meanwhile.
         if (!navigation.isFocused()) return undefined;

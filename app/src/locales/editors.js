@@ -1,3 +1,2 @@
-export const en = {};
-
-export const ja = {};
+export { en } from "./editors/en";
+export { ja } from "./editors/ja";

@@ -1,5 +1,4 @@
-import { haversineMeters, walkMinutesFor } from "@soraseki/domain/geo.js";
-import { LIMITS } from "@soraseki/domain/limits.js";
+import { haversineMeters, isWalkable, walkMinutesFor } from "@soraseki/domain/geo.js";
 import { profileSchemas } from "@soraseki/domain/schemas/restaurants.js";
 import { inTransaction } from "../../db/statements.js";
 import { pageOf } from "../../http/paging.js";
@@ -34,12 +33,11 @@ export const listingOf = ({ db, clock }, manager, restaurantId) => {
 export const ownRestaurants = ({ db }, manager, { limit, cursor: [after] = [0] }) =>
     pageOf(sql.restaurantsOf(db, { managerId: manager.id, after, limit: limit + 1 }), limit);
 
-// An island far from any railway gets no station.
 const stationFor = (pin, chosen) => {
     const station = chosen ?? nearestStation(pin);
     const walkMeters = station.walkMeters ?? Math.round(haversineMeters(pin, station));
     const walkMinutes = station.walkMinutes ?? walkMinutesFor(walkMeters);
-    return walkMeters > LIMITS.walkMeters ? null : { ...station, walkMeters, walkMinutes };
+    return isWalkable({ walkMeters }) ? { ...station, walkMeters, walkMinutes } : null;
 };
 
 // Gives the new draft's id.

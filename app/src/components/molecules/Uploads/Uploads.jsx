@@ -11,6 +11,9 @@ import Section from "../Section/Section";
 import SectionCard from "../SectionCard/SectionCard";
 import { styles } from "./styles";
 
+// A file that is too large, or of the wrong kind, would only be refused again.
+const mayPass = (error) => error && ![413, 415].includes(error.status);
+
 const UploadRow = ({ upload: { asset, progress, error, retry, remove } }) => {
     const { t } = useTranslation();
     const status = progress
@@ -34,7 +37,7 @@ const UploadRow = ({ upload: { asset, progress, error, retry, remove } }) => {
                     </>
                 )}
             </Stack>
-            {error && (
+            {mayPass(error) && (
                 <RoundButton
                     on="card"
                     tone="action"
@@ -57,19 +60,19 @@ const UploadRow = ({ upload: { asset, progress, error, retry, remove } }) => {
 // Shows the `uploads` of usePhotoUploads.
 const Uploads = ({ uploads }) => {
     const { t } = useTranslation();
-    const failed = uploads.filter(({ error }) => error);
+    const worthRetrying = uploads.filter(({ error }) => mayPass(error));
     if (uploads.length === 0) return null;
     return (
         <Section
             title={t(
-                failed.length === uploads.length
+                uploads.every(({ error }) => error)
                     ? "editors.uploads.failed"
                     : "editors.uploads.title",
             )}
             action={
-                failed.length > 1 && {
+                worthRetrying.length > 1 && {
                     title: t("editors.uploads.retryAll"),
-                    onPress: () => failed.forEach(({ retry }) => retry()),
+                    onPress: () => worthRetrying.forEach(({ retry }) => retry()),
                 }
             }
         >

@@ -1,0 +1,8 @@
+import { usePreview } from "../../../queries/listings";
+import RestaurantView from "../../guest/Restaurant/RestaurantView";
+
+const RestaurantPreview = ({ route }) => (
+    <RestaurantView query={usePreview(route.params.restaurantId)} isPreview />
+);
+
+export default RestaurantPreview;
