@@ -8,6 +8,7 @@ export const LIMITS = {
     keywords: 100,
     note: 200,
     reason: 200,
+    reportTitle: 120,
     reportBodyMin: 100,
     reportBodyMax: 3000,
     reportPhotos: 10,
@@ -29,6 +30,7 @@ export const LIMITS = {
     sittings: 21,
     daysAhead: 90,
     upcomingBookings: 20,
+    queueCounted: 1000,
     jsonBytes: 256 * 1024,
     // Android gives AsyncStorage 6 MB in all.
     offlineBytes: 4 * 1024 * 1024,

@@ -20,8 +20,6 @@ CREATE TABLE users (
     CHECK ((authSubject IS NULL) = (deletedAt IS NOT NULL))
 ) STRICT;
 
-CREATE INDEX usersAwaitingApproval ON users (role, id) WHERE roleStatus = 'pending';
-
 CREATE TABLE sessions (
     tokenHash BLOB PRIMARY KEY,
     userId INTEGER NOT NULL REFERENCES users,

@@ -6,6 +6,8 @@ CREATE TABLE reports (
     body TEXT NOT NULL,
     visitDate TEXT NOT NULL CHECK (visitDate IS date(visitDate)),
     status TEXT NOT NULL DEFAULT 'published' CHECK (status IN ('published', 'hidden')),
+    -- Why an admin hid it; shown to its reporter.
+    moderationReason TEXT,
     createdAt INTEGER NOT NULL
 ) STRICT;
 

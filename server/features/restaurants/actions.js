@@ -33,7 +33,7 @@ export const scheduleOf = (db, id, now) => ({
 
 export const couponsOf = (db, id, now) => sql.unexpiredCouponsOf(db, { id, today: japanDate(now) });
 
-const withPhotos = (report) => {
+export const withPhotos = (report) => {
     const photos = JSON.parse(report.uploadIds).map(photoUrls);
     return { ...report, photos, photoUrls: photos.map(({ url }) => url) };
 };

@@ -24,10 +24,12 @@ export const unexpiredCouponsOf = all(`
     WHERE restaurantId = :id AND validTo >= :today AND active AND NOT hidden
     ORDER BY validFrom, id`);
 
-export const publishedReportsOf = all(`
+export const SELECT_REPORTS = `
     SELECT reports.*, users.displayName AS reporterName,
         (SELECT json_group_array(uploadId ORDER BY "order") FROM reportPhotos
          WHERE reportId = reports.id) AS uploadIds
-    FROM reports JOIN users ON users.id = reporterId
+    FROM reports JOIN users ON users.id = reporterId`;
+
+export const publishedReportsOf = all(`${SELECT_REPORTS}
     WHERE restaurantId = :id AND status = 'published' AND reports.id < :before
     ORDER BY reports.id DESC LIMIT :limit`);

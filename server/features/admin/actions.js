@@ -1,0 +1,53 @@
+import { inTransaction } from "../../db/statements.js";
+import { wrongStatus } from "../listings/refusals.js";
+import * as listings from "../listings/statusActions.js";
+import { listVouchers } from "../points/actions.js";
+import * as users from "./accountActions.js";
+import { RECORDS } from "./records.js";
+import * as sql from "./sql.js";
+
+const restaurants = {
+    approve: (context, { id }) => listings.approveRestaurant(context, id),
+    reject: (context, { id }, { reason }) => listings.rejectRestaurant(context, id, reason),
+    hide: (context, { id, hiddenWithManager }, { reason }) => {
+        listings.hideRestaurant(context, id, reason);
+        // Now hidden for its own sake, it no longer returns with its manager.
+        if (hiddenWithManager) sql.setHiddenWithManager(context.db, { id, isSo: 0, reason });
+    },
+    unhide: (context, { id }) => listings.unhideRestaurant(context, id),
+    trend: ({ db }, { id, status }) => {
+        if (status !== "live") throw wrongStatus(status);
+        sql.setTrending(db, { id, trending: 1 });
+    },
+    untrend: ({ db }, { id }) => sql.setTrending(db, { id, trending: 0 }),
+};
+
+const hidable = (setHidden) => ({
+    hide: ({ db }, { id, moderationReason }, { reason }) =>
+        setHidden(db, { id, hidden: 1, reason: reason ?? moderationReason }),
+    unhide: ({ db }, { id }) => setHidden(db, { id, hidden: 0, reason: null }),
+});
+
+const DECISIONS = {
+    users,
+    restaurants,
+    reports: hidable(sql.setHidden.reports),
+    photos: hidable(sql.setHidden.photos),
+    coupons: hidable(sql.setHidden.coupons),
+};
+
+// Gives the record as it then is. A decision can be repeated, so a retry is safe.
+export const decide = (context, admin, { kind, id, decision, reason }) =>
+    inTransaction(context.db, () => {
+        const read = () => RECORDS[kind](context.db, id);
+        DECISIONS[kind][decision](context, read(), { reason, admin });
+        return read();
+    });
+
+// Whoever knows a code can spend it. Its end is enough to tell which one a diner means.
+const masked = (voucher) => ({ ...voucher, code: voucher.code.replace(/.(?=.{4})/g, "•") });
+
+export const listMaskedVouchers = (context, user, paging) => {
+    const { items, nextCursor } = listVouchers(context, user, paging);
+    return { items: items.map(masked), nextCursor };
+};
