@@ -12,7 +12,7 @@ export const styles = StyleSheet.create({
     times: { marginTop: -2, paddingHorizontal: 14, paddingBottom: 14 },
     time: {
         flex: 1,
-        maxWidth: "32%",
+        maxWidth: "33%",
         minHeight: TOUCH_TARGET,
         justifyContent: "center",
         borderRadius: radius.control,

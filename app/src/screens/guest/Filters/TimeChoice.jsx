@@ -1,4 +1,4 @@
-import { japanTime } from "@soraseki/domain/time.js";
+import { slotWindows } from "@soraseki/domain/search.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Chip from "../../../components/atoms/Chip/Chip";
@@ -10,16 +10,19 @@ import { dotted } from "../../../utils/useFormat";
 import { useIsAbroad } from "../../../utils/useIsAbroad";
 import OneOf from "./OneOf";
 
-const MEALTIMES = ["12:00", "13:00", "17:00", "18:00", "19:00", "20:00", "21:00", "22:00"];
+const MEALTIMES = ["12:00", "13:00", "18:00", "19:00", "20:00", "21:00", "22:00", "00:00"];
 
 const TimeChoice = ({ filters: { date, time }, onChange }) => {
     const { t } = useTranslation();
     const { DateTimePicker } = useDevice();
     const isAbroad = useIsAbroad();
     const [picking, setPicking] = useState(false);
-    const clock = useNow(japanTime);
-    const ahead = MEALTIMES.filter((mealtime) => date !== "today" || mealtime > clock);
-    const pick = (picked) => onChange({ time: picked, date: date ?? (picked && "today") });
+    const now = useNow();
+    const day = date ?? "today";
+    const ahead = MEALTIMES.filter(
+        (mealtime) => slotWindows({ date: day, time: mealtime }, now).length > 0,
+    );
+    const pick = (picked) => onChange({ time: picked, date: picked ? day : date });
 
     return (
         <Stack gap={2}>
