@@ -164,6 +164,14 @@ test("a course and a coupon are added, changed and deleted", async ({ api, openA
     await field(page, "Price per person").fill("３，８００円");
     await button(page, "Save").click();
     await expect(text(page, "¥3,800")).toBeVisible();
+    let slowSave;
+    await page.route(`${api.url}/manager/courses/*`, (route) => (slowSave = route), { times: 1 });
+    await button(page, "Edit Omakase").click();
+    await button(page, "Save").click();
+    await button(page, "Back").click();
+    await expect.poll(() => Boolean(slowSave)).toBe(true);
+    await slowSave.abort();
+    await expect(text(page, "Not saved: No connection")).toBeVisible();
     await button(page, "Delete Omakase").click();
     await button(page, "Delete").click();
     await expect(text(page, "No courses yet")).toBeVisible();

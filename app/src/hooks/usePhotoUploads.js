@@ -1,10 +1,12 @@
-import { randomUUID } from "expo-crypto";
+import { LIMITS } from "@soraseki/domain/limits.js";
 import * as ImagePicker from "expo-image-picker";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useUploadPhoto } from "../queries/photos";
 import { useDevice } from "../services/device";
 import { showToast } from "../stores/toast";
+
+let lastKey = 0;
 
 const pickPhotos = (selectionLimit) =>
     ImagePicker.launchImageLibraryAsync({
@@ -40,6 +42,14 @@ export const usePhotoUploads = ({ room, restaurantId, onUploaded }) => {
     };
 
     const send = ({ key, asset, stored }) => {
+        // The server would say the same, but only after the whole file had been sent.
+        if (asset.fileSize > LIMITS.photoBytes) {
+            const message = t("editors.uploads.tooLarge", {
+                megabytes: LIMITS.photoBytes / 2 ** 20,
+            });
+            update(key, { error: { status: 413, message } });
+            return;
+        }
         const stopper = new AbortController();
         const { signal } = stopper;
         stoppers.get(key)?.abort();
@@ -70,7 +80,7 @@ export const usePhotoUploads = ({ room, restaurantId, onUploaded }) => {
         if (!assets) return;
         // Not every picker keeps to the limit that it is given.
         if (assets.length > left) showToast(t("editors.uploads.noRoom", { count: left }));
-        const picked = assets.slice(0, left).map((asset) => ({ key: randomUUID(), asset }));
+        const picked = assets.slice(0, left).map((asset) => ({ key: (lastKey += 1), asset }));
         setUploads((all) => [...all, ...picked]);
         picked.forEach(send);
     };

@@ -1,8 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { explainIssue } from "@soraseki/domain/schemas/issues.js";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { i18n } from "../locales";
+import { showToast } from "../stores/toast";
 
 const inReadersLanguage = { error: (issue) => explainIssue(issue, i18n.language) };
 
@@ -12,8 +13,18 @@ export const useSchemaForm = (schema, { onSubmit, ...options }) => {
     const form = useForm({ resolver: zodResolver(schema, inReadersLanguage), ...options });
     const [error, setError] = useState(null);
     const underWay = useRef(false);
+    const isShown = useRef(false);
+    useEffect(() => {
+        isShown.current = true;
+        return () => {
+            isShown.current = false;
+        };
+    }, []);
 
     const showFailure = (failure) => {
+        // The form was left while a slow save was under way.
+        if (!isShown.current)
+            return showToast(i18n.t("common.notSaved", { cause: failure.message }));
         const atFields = Object.entries(failure.fields ?? {}).filter(
             ([name]) => form.getValues(name) !== undefined,
         );

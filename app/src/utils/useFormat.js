@@ -68,6 +68,8 @@ export const createFormat = (t, language) => {
                 ? `${Math.round(meters / 10) * 10} m`
                 : `${number(Math.round(meters / 100) / 10)} km`,
         people: (count) => t("formats.people", { count }),
+        partyRange: ({ minParty: min, maxParty: max }) =>
+            t(min === max ? "formats.people" : "restaurant.partyRange", { count: max, min, max }),
         budget: (band) => t(`formats.budgets.${band}`),
         // The server may know a genre that this release of the app does not.
         genres: (slugs) =>

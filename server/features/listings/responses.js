@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { id } from "../../http/wire.js";
 import { guestBookingResponse } from "../bookings/responses.js";
 import { managedPhotoResponse, moderation } from "../photos/responses.js";
 import {
@@ -13,7 +12,6 @@ export const managedCouponResponse = couponResponse.extend(moderation);
 
 export const listingResponse = restaurantResponse.extend({
     ...scheduleResponse.shape,
-    managerId: id,
     moderationReason: z.string().nullable(),
     approvalNeeded: z.enum(["manager", "restaurant"]).nullable(),
     deletable: z.boolean(),

@@ -184,6 +184,7 @@ export const en = {
         sending: "Uploading, {{percent}}%",
         retryAll: "Retry all",
         remove: "Leave this photo out",
+        tooLarge: "A photo can be at most {{megabytes}} MB.",
         pickFailed: "Couldn't open those photos. Please try again.",
         noRoom_one: "There is room for only 1 more photo, so the rest were left out.",
         noRoom_other: "There is room for only {{count}} more photos, so the rest were left out.",

@@ -6,7 +6,7 @@ export const ja = {
     span: "{{from}}〜{{to}}",
     full: "上限の{{limit}}件に達しました。追加するには削除してください。",
     bookingsKeepTerms: "すでに入っている予約には、予約時の内容が適用されます。",
-    hiddenByAdmin: "運営により非表示になっています",
+    hiddenByAdmin: "運営により非表示中",
     hiddenCount: "{{count}}件は運営により非表示",
     statuses: { draft: "下書き", pending: "審査中", live: "公開中", hidden: "非表示" },
     first: {
@@ -179,6 +179,7 @@ export const ja = {
         sending: "送信中 {{percent}}%",
         retryAll: "すべて再試行",
         remove: "この写真を取り消す",
+        tooLarge: "写真のサイズは{{megabytes}}MBまでです。",
         pickFailed: "写真を開けませんでした。もう一度お試しください。",
         noRoom_other: "追加できるのはあと{{count}}枚のため、残りは追加されませんでした。",
     },

@@ -8,10 +8,7 @@ const Courses = ({ restaurant: { courses }, book }) => {
     const format = useFormat();
     if (courses.length === 0) return null;
 
-    const terms = ({ minParty: min, maxParty: max }) =>
-        t("restaurant.courseParty", {
-            party: min === max ? format.people(min) : t("restaurant.partyRange", { min, max }),
-        });
+    const terms = (course) => t("restaurant.courseParty", { party: format.partyRange(course) });
 
     return (
         <SectionCard title={t("restaurant.courses")}>

@@ -5,9 +5,7 @@ import Text from "../../../components/atoms/Text/Text";
 import { useFormat } from "../../../utils/useFormat";
 import OfferList from "../editing/OfferList";
 
-const CourseOutline = ({
-    offer: { name, priceYen, minParty: min, maxParty: max, description },
-}) => {
+const CourseOutline = ({ offer: { name, priceYen, description, ...party } }) => {
     const { t } = useTranslation();
     const format = useFormat();
     return (
@@ -21,10 +19,7 @@ const CourseOutline = ({
                 </Text>
             </Row>
             <Text variant="caption">
-                {t("restaurant.courseParty", {
-                    party:
-                        min === max ? format.people(min) : t("restaurant.partyRange", { min, max }),
-                })}
+                {t("restaurant.courseParty", { party: format.partyRange(party) })}
             </Text>
             {!!description && <Text numberOfLines={2}>{description}</Text>}
         </Stack>

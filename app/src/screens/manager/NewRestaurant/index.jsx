@@ -24,7 +24,10 @@ const NewRestaurant = ({ navigation }) => {
             <ProfileForm
                 profile={BLANK}
                 button={{ title: t("editors.profile.saveDraft") }}
-                onSaved={({ id }) => navigation.popTo("ManagerDashboard", { restaurantId: id })}
+                onSaved={({ id }) =>
+                    navigation.isFocused() &&
+                    navigation.popTo("ManagerDashboard", { restaurantId: id })
+                }
             />
         </Screen>
     );
