@@ -1,17 +1,13 @@
-const MOST_STATEMENTS = 200;
-
 const statementsByDb = new WeakMap();
 
 const prepare = (db, sql) => {
     if (!statementsByDb.has(db)) statementsByDb.set(db, new Map());
     const statements = statementsByDb.get(db);
-    const statement = statements.get(sql) ?? db.prepare(sql);
-    // Put last again, so that the first is always the one unused for longest.
-    statements.delete(sql);
-    statements.set(sql, statement);
-    if (statements.size > MOST_STATEMENTS) statements.delete(statements.keys().next().value);
-    return statement;
+    if (!statements.has(sql)) statements.set(sql, db.prepare(sql));
+    return statements.get(sql);
 };
+
+export const countComposed = (db) => statementsByDb.get(db)?.size ?? 0;
 
 // For SQL whose shape follows the filters in use. `compose(bind, ...details)` returns the text,
 // with `bind(value)` wherever a value goes, so searches of one shape share a prepared statement.

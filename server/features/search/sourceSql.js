@@ -35,6 +35,7 @@ const entriesInCells = (grid, criteria, condition) => (bind) => {
         WHERE ${allOf([condition, filterSql(bind, criteria)])}`;
 };
 
+// Before 05:00 today is two dining days, and a restaurant counts under the first that suits.
 const daysInCells = (grid, { visit, onlineBooking, ...criteria }) =>
     visit.slotWindows.map((window, index) => (bind) => {
         const needsEntry = criteria.words.length > 0 || criteria.openNow;
@@ -57,9 +58,9 @@ export const inCells = (grid, criteria) => {
 
 const areaOf = (criteria) => {
     const { meters, hole, bounds } = criteria;
-    if (meters !== undefined)
-        return cellsOverCircle(criteria, hole ? CELLS_ACROSS_RING : CELLS_ACROSS);
-    return bounds ? cellsOverBox(bounds, CELLS_ACROSS) : EVERYWHERE;
+    const across = hole ? CELLS_ACROSS_RING : CELLS_ACROSS;
+    if (meters !== undefined) return cellsOverCircle(criteria, across);
+    return bounds ? cellsOverBox(bounds, across) : EVERYWHERE;
 };
 
 export const inArea = (criteria) => inCells(areaOf(criteria), criteria);
