@@ -10,7 +10,10 @@ const importDirections = [
     { target: ["./app", "./domain"], from: "./server" },
     { target: ["./server", "./domain"], from: "./app" },
     { target: "./app/src", from: "./app/device", message: "Only an entry imports device/." },
-    { target: [...inApp("screens", "components"), ...dataLayers], from: inApp("navigation") },
+    {
+        target: [...inApp("screens", "components"), ...dataLayers],
+        from: inApp("navigation", "notifications"),
+    },
     { target: [...inApp("components", "hooks"), ...dataLayers], from: inApp("screens") },
     { target: inApp("screens"), from: inApp("api"), message: "Go through queries/." },
     {

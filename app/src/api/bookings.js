@@ -1,4 +1,4 @@
-import { client } from "./client";
+import { client, sentOnce } from "./client";
 
 const pathOf = (id) => `/bookings/${encodeURIComponent(id)}`;
 
@@ -6,7 +6,6 @@ export const fetchBookings = ({ signal, ...params }) => client.get("/bookings", 
 
 export const fetchBooking = (id) => client.get(pathOf(id));
 
-export const createBooking = (draft, key) =>
-    client.post("/bookings", draft, { headers: { "Idempotency-Key": key } });
+export const createBooking = (draft, key) => client.post("/bookings", draft, sentOnce(key));
 
 export const cancelBooking = (id) => client.post(`${pathOf(id)}/cancel`);

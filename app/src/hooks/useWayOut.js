@@ -7,7 +7,7 @@ import { showToast } from "../stores/toast";
 import { dotted, useFormat } from "../utils/useFormat";
 import { useCall } from "./useCall";
 
-const wordsFor = ({ status }) => (status === "requested" ? "booking.withdraw" : "booking.cancel");
+const wordsFor = ({ status }) => `booking.${status === "requested" ? "withdraw" : "cancel"}`;
 
 // How a diner gets out of a booking: by cancelling or, once it is too late for that, by calling.
 // `buttonFor(booking)` gives a Button's props, and `dialog` a ConfirmDialog's.

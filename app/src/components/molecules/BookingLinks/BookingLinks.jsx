@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { isUpcoming } from "@soraseki/domain/bookingStatus.js";
+import { couponStanding } from "@soraseki/domain/couponStanding.js";
 import { formatPhone } from "@soraseki/domain/phone.js";
 import { useTranslation } from "react-i18next";
 import SectionCard from "../SectionCard/SectionCard";
@@ -10,9 +11,11 @@ const BookingLinks = ({ booking, now, onCall }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { id: bookingId, restaurantId, restaurant, coupon } = booking;
+    const offersCoupon =
+        coupon && (isUpcoming(booking, now) || couponStanding(coupon, booking, now) === "usable");
     return (
         <SectionCard>
-            {coupon && isUpcoming(booking, now) && (
+            {offersCoupon && (
                 <SettingsRow
                     icon="ticket-outline"
                     title={t("booking.showCoupon")}

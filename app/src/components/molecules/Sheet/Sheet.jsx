@@ -8,7 +8,7 @@ import Text from "../../atoms/Text/Text";
 import Overlay from "../Overlay/Overlay";
 import { styles } from "./styles";
 
-const Sheet = ({ visible, title, footer, onClose, children }) => {
+const Sheet = ({ visible, title, footer, scrollRef, onClose, children }) => {
     const { t } = useTranslation();
     const { bottom } = useSafeAreaInsets();
     return (
@@ -26,6 +26,7 @@ const Sheet = ({ visible, title, footer, onClose, children }) => {
                     />
                 </Row>
                 <ScrollView
+                    ref={scrollRef}
                     keyboardShouldPersistTaps="handled"
                     contentContainerStyle={styles.content}
                 >

@@ -1,6 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { answerDeadline, cancelDeadline, startsClash } from "@soraseki/domain/bookingTerms.js";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import BookingFacts from "../../../components/molecules/BookingFacts/BookingFacts";
 import CancelTerms from "../../../components/molecules/CancelTerms/CancelTerms";
 import ErrorNotice from "../../../components/molecules/ErrorNotice/ErrorNotice";
@@ -15,11 +17,24 @@ import OtherTimes from "./OtherTimes";
 import { useHeldBookings } from "./useHeldBookings";
 import { useReview } from "./useReview";
 
+// The phone field comes last, which is the part of the sheet that the keyboard takes.
+const useEndAboveKeyboard = () => {
+    const scroll = useRef(null);
+    useEffect(() => {
+        const listener = Keyboard.addListener("keyboardDidShow", () =>
+            scroll.current?.scrollToEnd(),
+        );
+        return () => listener.remove();
+    }, []);
+    return scroll;
+};
+
 const Review = ({ restaurant, draft, slotsQuery, book, onMove, onClose }) => {
     const { t } = useTranslation();
     const format = useFormat();
     const visitTime = useVisitTime();
     const now = useNow();
+    const scrollRef = useEndAboveKeyboard();
     const { control, submit, busy, error, asksForPhone, isTimeLost } = useReview(draft, book);
     // With no reply yet, a booking in this very slot may be the one just sent.
     const mayBeThisOne = ({ slotId }) => slotId === draft.slotId && (busy || error?.isOffline);
@@ -52,6 +67,7 @@ const Review = ({ restaurant, draft, slotsQuery, book, onMove, onClose }) => {
             visible={useIsFocused()}
             title={t("booking.review")}
             footer={footer}
+            scrollRef={scrollRef}
             onClose={() => busy || onClose()}
         >
             {clashes.map((held) => (

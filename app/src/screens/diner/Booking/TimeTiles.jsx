@@ -1,35 +1,40 @@
+import { diningDayOf, japanDate, weekdayOf } from "@soraseki/domain/time.js";
 import { useTranslation } from "react-i18next";
 import Row from "../../../components/atoms/Row/Row";
 import Stack from "../../../components/atoms/Stack/Stack";
 import ChoiceTile from "../../../components/molecules/ChoiceTile/ChoiceTile";
-import { useFormat } from "../../../utils/useFormat";
+import { dotted, useFormat } from "../../../utils/useFormat";
 import { styles } from "./styles";
 
-const TimeTiles = ({ slots, draft: { slotId, partySize }, onChoose }) => {
+const TimeTile = ({ slot: { id, start, seatsLeft }, draft, onPress }) => {
     const { t } = useTranslation();
     const format = useFormat();
+    const [day, night] = [japanDate, diningDayOf].map((dateOf) =>
+        format.weekday(weekdayOf(dateOf(Date.parse(start)))),
+    );
+    const isAfterMidnight = day !== night;
+    const seats = t("booking.seats", { count: seatsLeft });
+    const fits = seatsLeft >= draft.partySize;
     return (
-        <Row wrap gap={0} align="stretch" style={styles.times}>
-            {slots.map((slot) => {
-                const title = format.slotTime(slot.start);
-                const caption = t("booking.seats", { count: slot.seatsLeft });
-                const namesItsDay = title !== format.time(slot.start);
-                const fits = slot.seatsLeft >= partySize;
-                return (
-                    <Stack key={slot.id} style={[styles.time, namesItsDay && styles.longTime]}>
-                        <ChoiceTile
-                            title={title}
-                            caption={caption}
-                            label={`${title}, ${caption}`}
-                            chosen={fits && slot.id === slotId}
-                            disabled={!fits}
-                            onPress={() => onChoose(slot)}
-                        />
-                    </Stack>
-                );
-            })}
-        </Row>
+        <Stack style={[styles.time, isAfterMidnight && styles.longTime]}>
+            <ChoiceTile
+                title={isAfterMidnight ? `${day} ${format.time(start)}` : format.time(start)}
+                caption={dotted(isAfterMidnight && t("booking.nightOf", { weekday: night }), seats)}
+                label={`${format.slotTime(start)}, ${seats}`}
+                chosen={fits && id === draft.slotId}
+                disabled={!fits}
+                onPress={onPress}
+            />
+        </Stack>
     );
 };
+
+const TimeTiles = ({ slots, draft, onChoose }) => (
+    <Row wrap gap={0} style={styles.times}>
+        {slots.map((slot) => (
+            <TimeTile key={slot.id} slot={slot} draft={draft} onPress={() => onChoose(slot)} />
+        ))}
+    </Row>
+);
 
 export default TimeTiles;

@@ -12,6 +12,7 @@ const Booking = ({ navigation, route: { params } }) => {
     const format = useFormat();
     const call = useCall();
     const query = useRestaurant(params.restaurantId);
+    const isWithdrawn = query.error?.status === 404 || query.data?.status === "hidden";
 
     const wayToBook = (restaurant) =>
         restaurant.onlineBooking ? (
@@ -30,7 +31,7 @@ const Booking = ({ navigation, route: { params } }) => {
 
     return (
         <Screen title={query.data ? format.name(query.data) : t("booking.title")}>
-            {query.error?.status === 404 ? (
+            {isWithdrawn ? (
                 <EmptyState
                     icon="storefront-outline"
                     title={t("booking.notLive")}
