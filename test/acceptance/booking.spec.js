@@ -127,8 +127,10 @@ test("acceptance 7: marking a visit for 4 as completed earns 200 points, with an
     await expect(button(staff, "No-show")).toBeHidden();
     await expect(text(staff, "Completed")).toBeVisible();
 
-    expect((await api.ok("GET /me", { as: diner })).pointsBalance).toBe(200);
-    expect(api.db.prepare("SELECT delta, bookingId FROM pointEntries").all()).toEqual([
-        { delta: 200, bookingId: Number(booking.id) },
+    const page = await openApp("/points", { as: diner });
+    await expect(text(page, "200 pt")).toBeVisible();
+    await expect(text(page, "+200")).toBeVisible();
+    expect((await api.ok("GET /points", { as: diner })).items).toMatchObject([
+        { delta: 200, bookingId: booking.id },
     ]);
 });

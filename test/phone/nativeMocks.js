@@ -17,3 +17,20 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("@react-native-community/netinfo", () =>
     jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
 );
+
+// It ships no mock. The push-token calls are left out, so that using one fails.
+jest.mock("expo-notifications", () => ({
+    AndroidImportance: { HIGH: 6 },
+    SchedulableTriggerInputTypes: { DATE: "date" },
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+    requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    scheduleNotificationAsync: jest.fn(),
+    cancelScheduledNotificationAsync: jest.fn(),
+    cancelAllScheduledNotificationsAsync: jest.fn(),
+    dismissAllNotificationsAsync: jest.fn(),
+    addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+    addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+}));

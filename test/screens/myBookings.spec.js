@@ -89,3 +89,15 @@ test("a request confirmed while the app was closed brings one reminder, which cl
     await expect(button(page, "Notifications, 2 unread")).toBeVisible();
     expect((await pushed(page)).shown).toEqual(["Check your request", "Booking confirmed"]);
 });
+
+test("signing out clears the phone's reminders", async ({ api, openApp }) => {
+    const diner = api.given.user();
+    await book(api, diner, api.given.restaurant(), "2027-01-09 19:00");
+    const page = await openApp("/account", { as: diner });
+    await expect
+        .poll(() => pushed(page))
+        .toMatchObject({ registered: false, scheduled: ["Check your booking"] });
+    await button(page, "Sign out").click();
+    await button(page.getByRole("dialog"), "Sign out").click();
+    await expect.poll(() => pushed(page)).toMatchObject({ scheduled: [] });
+});
