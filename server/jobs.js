@@ -1,3 +1,4 @@
+import { setMaxListeners } from "node:events";
 import { setImmediate as nextTurn, setTimeout as pause } from "node:timers/promises";
 
 // A job is a `step(context)` that does one short batch of due work and returns true while more
@@ -26,6 +27,7 @@ export const createJobs = (context) => {
             for (const job of jobs) await finish(job);
         },
         start: () => {
+            setMaxListeners(jobs.length, stopping.signal);
             loops = jobs.map(repeat);
         },
         stop: async () => {

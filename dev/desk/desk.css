@@ -19,7 +19,7 @@
     box-shadow: 0 12px 40px rgb(56 70 132 / 25%);
 }
 .desk aside {
-    width: 380px;
+    width: 430px;
     max-height: 100vh;
     overflow: auto;
 }
