@@ -8,7 +8,7 @@ import Fastify from "fastify";
 import { createJobs } from "./jobs.js";
 import access from "./plugins/access.js";
 import endpoint from "./plugins/endpoint.js";
-import errors from "./plugins/errors.js";
+import errors, { sendError } from "./plugins/errors.js";
 import language from "./plugins/language.js";
 import limits from "./plugins/rateLimits.js";
 import serverTime from "./plugins/serverTime.js";
@@ -32,6 +32,7 @@ export const buildServer = ({
     const app = Fastify({
         logger,
         trustProxy,
+        frameworkErrors: sendError,
         bodyLimit: LIMITS.jsonBytes,
         // Long enough for the largest photo over a weak signal.
         requestTimeout: 5 * MINUTE,

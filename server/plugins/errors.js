@@ -3,6 +3,7 @@ import { explainIssue } from "@soraseki/domain/schemas/issues.js";
 import fastifyPlugin from "fastify-plugin";
 import { ZodError } from "zod";
 import { notFound, Refusal, refusal } from "../http/refusal.js";
+import { languageOf } from "./language.js";
 
 const bodyTooLarge = refusal(413, "bodyTooLarge", {
     en: `A request can be at most ${LIMITS.jsonBytes / 1024} KB.`,
@@ -26,6 +27,7 @@ const storageFull = refusal(507, "storageFull", {
 
 const BY_ERROR_CODE = {
     FST_ERR_CTP_BODY_TOO_LARGE: bodyTooLarge,
+    FST_ERR_MAX_PARAM_LENGTH: notFound,
     SQLITE_BUSY: storageBusy,
     SQLITE_FULL: storageFull,
     ENOSPC: storageFull,
@@ -52,16 +54,19 @@ const describeInvalidInput = ({ issues, validationContext }, language) => {
     return { code: "invalidInput", message: sentences.join("; "), fields };
 };
 
-export default fastifyPlugin(async (app) => {
-    app.setErrorHandler((error, request, reply) => {
-        if (error instanceof ZodError) {
-            return reply.code(400).send(describeInvalidInput(error, request.language));
-        }
-        const { status, code, wording } = asRefusal(error);
-        if (status >= 500) request.log.error({ err: error });
-        return reply.code(status).send({ code, message: wording[request.language] });
-    });
+// Also answers for a URL that the router cannot read, when no plugin has seen the request.
+export const sendError = (error, request, reply) => {
+    const language = languageOf(request);
+    if (error instanceof ZodError) {
+        return reply.code(400).send(describeInvalidInput(error, language));
+    }
+    const { status, code, wording } = asRefusal(error);
+    if (status >= 500) request.log.error({ err: error });
+    return reply.code(status).send({ code, message: wording[language] });
+};
 
+export default fastifyPlugin(async (app) => {
+    app.setErrorHandler(sendError);
     app.setNotFoundHandler(() => {
         throw notFound();
     });

@@ -31,7 +31,7 @@ export const wrongResetCode = refusal(400, "wrongResetCode", {
     ja: "コードが違うか、使用済みまたは期限切れです。確認するか、再発行してください。",
 });
 
-export const notADiner = refusal(422, "notADiner", {
+export const notADiner = refusal(403, "notADiner", {
     en: "This account already has a role, or has asked for one.",
     ja: "このアカウントはすでに登録済み、または申請中です。",
 });
