@@ -44,9 +44,16 @@ export const addRestaurant = ({ db, clock }, { hours, closedDates = [], ...profi
 export const addSlot = ({ db }, restaurant, slot) =>
     insert(db, "slots", { restaurantId: restaurant.id, day: diningDayOf(slot.start), ...slot });
 
+const bookingWith = one("SELECT id FROM bookings WHERE reference = ?");
+
+const unusedReference = (db) => {
+    const reference = `${readableCode(3)}-${readableCode(3)}`;
+    return bookingWith(db, reference) ? unusedReference(db) : reference;
+};
+
 export const addBooking = ({ db, clock }, user, slot, { partySize = 2, ...booking } = {}) =>
     insert(db, "bookings", {
-        reference: `${readableCode(3)}-${readableCode(3)}`,
+        reference: unusedReference(db),
         userId: user.id,
         restaurantId: slot.restaurantId,
         slotId: slot.id,
