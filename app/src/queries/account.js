@@ -1,5 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import * as api from "../api/session";
+import { keepReportDraft } from "../stores/reportDraft";
 import { beginSession, endSession, updateAccount } from "../stores/session";
 import { ACCOUNT, useAccountQuery } from "./session";
 
@@ -14,7 +15,11 @@ export const useRequestResetCode = () => useChange(api.requestResetCode);
 
 export const useResetPassword = () => useChange(api.resetPassword, beginSession);
 
-export const useDeleteAccount = () => useChange(api.deleteAccount, endSession);
+export const useDeleteAccount = () =>
+    useChange(api.deleteAccount, () => {
+        keepReportDraft(undefined);
+        endSession();
+    });
 
 export const useDeletion = () =>
     useAccountQuery({ queryKey: [ACCOUNT, "deletion"], queryFn: api.fetchDeletion, gcTime: 0 });

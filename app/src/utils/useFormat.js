@@ -53,6 +53,7 @@ export const createFormat = (t, language) => {
         date,
         shortDate: dateAs("shortDate"),
         fullDate: dateAs("fullDate"),
+        dateOf: (iso) => dateAs("fullDate")(japanDate(Date.parse(iso))),
         month: dateAs("month"),
         time: (iso) => japanTime(Date.parse(iso)),
         slotTime: seating((day, isAfterMidnight) => isAfterMidnight && weekday(weekdayOf(day))),

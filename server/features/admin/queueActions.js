@@ -1,16 +1,18 @@
 import { LIMITS } from "@soraseki/domain/limits.js";
 import { pageOf } from "../../http/paging.js";
-import { findUser } from "../accounts/sql.js";
-import { findRestaurant } from "../restaurants/sql.js";
 import { firstRestaurantOf, LINES, QUEUE_KINDS } from "./queueSql.js";
+import { RECORDS } from "./records.js";
 
 const subjectOf = (db, { kind, id }) => {
     if (kind === "restaurant") {
-        const restaurant = findRestaurant(db, id);
-        return { restaurant, user: findUser(db, restaurant.managerId) };
+        const restaurant = RECORDS.restaurants(db, id);
+        return { restaurant, user: restaurant.manager };
     }
     const draftId = kind === "manager" && firstRestaurantOf(db, id);
-    return { user: findUser(db, id), restaurant: draftId ? findRestaurant(db, draftId) : null };
+    return {
+        user: RECORDS.users(db, id),
+        restaurant: draftId ? RECORDS.restaurants(db, draftId) : null,
+    };
 };
 
 // The kinds are merged by time, then by their place in QUEUE_KINDS, then by id.

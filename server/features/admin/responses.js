@@ -39,6 +39,6 @@ export const queueResponse = listOf(
         id,
         since: instant,
         user: users,
-        restaurant: restaurantResponse.nullable(),
+        restaurant: restaurants.nullable(),
     }),
 ).extend({ counts: z.record(queueKind, z.number()) });

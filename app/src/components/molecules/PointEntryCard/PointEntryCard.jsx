@@ -1,4 +1,3 @@
-import { japanDate } from "@soraseki/domain/time.js";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../utils/useFormat";
 import Card from "../../atoms/Card/Card";
@@ -14,7 +13,7 @@ const PointEntryCard = ({ entry: { delta, restaurant, createdAt } }) => {
         <Card flush>
             <SettingsRow
                 {...look}
-                subtitle={format.fullDate(japanDate(Date.parse(createdAt)))}
+                subtitle={format.dateOf(createdAt)}
                 figure={`${delta > 0 ? "+" : "−"}${Math.abs(delta)}`}
             />
         </Card>

@@ -7,6 +7,7 @@ import RoundButton from "../../atoms/RoundButton/RoundButton";
 import Row from "../../atoms/Row/Row";
 import Stack from "../../atoms/Stack/Stack";
 import Text from "../../atoms/Text/Text";
+import LeaveGuard from "../LeaveGuard/LeaveGuard";
 import Section from "../Section/Section";
 import SectionCard from "../SectionCard/SectionCard";
 import { styles } from "./styles";
@@ -57,7 +58,7 @@ const UploadRow = ({ upload: { asset, progress, error, retry, remove } }) => {
     );
 };
 
-// Shows the `uploads` of usePhotoUploads.
+// Shows the `uploads` of usePhotoUploads, and asks before leaving the screen drops them.
 const Uploads = ({ uploads }) => {
     const { t } = useTranslation();
     const worthRetrying = uploads.filter(({ error }) => mayPass(error));
@@ -81,6 +82,14 @@ const Uploads = ({ uploads }) => {
                     <UploadRow key={upload.key} upload={upload} />
                 ))}
             </SectionCard>
+            <LeaveGuard
+                when={uploads.some(({ error }) => !error || error.isOffline)}
+                icon="cloud-upload-outline"
+                title={t("editors.photos.leaveTitle")}
+                message={t("editors.photos.leaveMessage")}
+                cancelTitle={t("editors.photos.stay")}
+                confirmTitle={t("editors.photos.leave")}
+            />
         </Section>
     );
 };

@@ -1,5 +1,4 @@
 import { inFours } from "@soraseki/domain/text.js";
-import { japanDate } from "@soraseki/domain/time.js";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../utils/useFormat";
 import Card from "../../atoms/Card/Card";
@@ -15,7 +14,11 @@ const PILLS = {
     expired: { tone: "muted", icon: "time" },
 };
 
-const VoucherCard = ({ voucher: { code, valueYen, status, expiresAt, usedAt, restaurant } }) => {
+// `plain` leaves out the invitation to use it, for a reader who is not its owner.
+const VoucherCard = ({
+    voucher: { code, valueYen, status, expiresAt, usedAt, restaurant },
+    plain,
+}) => {
     const { t } = useTranslation();
     const format = useFormat();
     return (
@@ -26,7 +29,7 @@ const VoucherCard = ({ voucher: { code, valueYen, status, expiresAt, usedAt, res
                 </Text>
                 <Tag solid title={t(`points.statuses.${status}`)} {...PILLS[status]} />
             </Row>
-            {status === "active" ? (
+            {status === "active" && !plain ? (
                 <Stack gap={0} style={styles.codeBox}>
                     <Text variant="headline" tone="action" centred selectable style={styles.code}>
                         {inFours(code)}
@@ -43,7 +46,7 @@ const VoucherCard = ({ voucher: { code, valueYen, status, expiresAt, usedAt, res
             <Text variant="caption">
                 {usedAt
                     ? t("points.usedOn", {
-                          date: format.fullDate(japanDate(Date.parse(usedAt))),
+                          date: format.dateOf(usedAt),
                           name: format.name(restaurant),
                       })
                     : t("points.validUntil", { date: format.fullDate(expiresAt) })}

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/atoms/Button/Button";
 import Card from "../../../components/atoms/Card/Card";
 import Text from "../../../components/atoms/Text/Text";
+import ReportCard from "../../../components/molecules/ReportCard/ReportCard";
 import Section from "../../../components/molecules/Section/Section";
 import { useUser } from "../../../stores/session";
-import ReportCard from "../RestaurantReports/ReportCard";
 
 const REPORTS_SHOWN = 3;
 

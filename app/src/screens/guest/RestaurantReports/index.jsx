@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
 import PagedList from "../../../components/molecules/PagedList/PagedList";
+import ReportCard from "../../../components/molecules/ReportCard/ReportCard";
 import Screen from "../../../components/molecules/Screen/Screen";
 import { useRestaurantReports } from "../../../queries/restaurants";
-import ReportCard from "./ReportCard";
 
 const RestaurantReports = ({ route }) => {
     const { t } = useTranslation();

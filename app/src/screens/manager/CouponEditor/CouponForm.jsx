@@ -5,11 +5,11 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import DateField from "../../../components/molecules/DateField/DateField";
 import Field from "../../../components/molecules/Field/Field";
+import FieldGroup from "../../../components/molecules/FieldGroup/FieldGroup";
 import FormPage from "../../../components/molecules/FormPage/FormPage";
 import Notice from "../../../components/molecules/Notice/Notice";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import { useNow } from "../../../stores/clock";
-import FieldGroup from "../editing/FieldGroup";
 import ToggleField from "../editing/ToggleField";
 import { useOfferForm } from "../editing/useOfferForm";
 

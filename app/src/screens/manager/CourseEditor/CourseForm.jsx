@@ -2,9 +2,9 @@ import { LIMITS } from "@soraseki/domain/limits.js";
 import { courseSchemas } from "@soraseki/domain/schemas/restaurants.js";
 import { useTranslation } from "react-i18next";
 import Field from "../../../components/molecules/Field/Field";
+import FieldGroup from "../../../components/molecules/FieldGroup/FieldGroup";
 import FormPage from "../../../components/molecules/FormPage/FormPage";
 import Notice from "../../../components/molecules/Notice/Notice";
-import FieldGroup from "../editing/FieldGroup";
 import Pair from "../editing/Pair";
 import { useOfferForm } from "../editing/useOfferForm";
 

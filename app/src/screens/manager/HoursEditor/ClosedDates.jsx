@@ -7,11 +7,11 @@ import Row from "../../../components/atoms/Row/Row";
 import Tag from "../../../components/atoms/Tag/Tag";
 import Text from "../../../components/atoms/Text/Text";
 import ChoiceTile from "../../../components/molecules/ChoiceTile/ChoiceTile";
+import FieldGroup from "../../../components/molecules/FieldGroup/FieldGroup";
 import MonthGrid from "../../../components/molecules/MonthGrid/MonthGrid";
 import { useNow } from "../../../stores/clock";
 import { toggled } from "../../../utils/toggled";
 import { useFormat } from "../../../utils/useFormat";
-import FieldGroup from "../editing/FieldGroup";
 import { styles } from "./styles";
 
 const ClosedDates = ({ control }) => {

@@ -8,10 +8,10 @@ import Row from "../../../components/atoms/Row/Row";
 import Stepper from "../../../components/atoms/Stepper/Stepper";
 import ChoiceTile from "../../../components/molecules/ChoiceTile/ChoiceTile";
 import ErrorNotice from "../../../components/molecules/ErrorNotice/ErrorNotice";
+import HiddenNotice from "../../../components/molecules/HiddenNotice/HiddenNotice";
 import Sheet from "../../../components/molecules/Sheet/Sheet";
 import { useSaveRecord } from "../../../queries/listings";
 import DeleteDialog from "../editing/DeleteDialog";
-import HiddenNotice from "../editing/HiddenNotice";
 import { styles } from "./styles";
 
 const KIND_ICONS = {

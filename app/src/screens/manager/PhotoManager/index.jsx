@@ -2,7 +2,6 @@ import { LIMITS } from "@soraseki/domain/limits.js";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
-import LeaveGuard from "../../../components/molecules/LeaveGuard/LeaveGuard";
 import LoadingCards from "../../../components/molecules/LoadingCards/LoadingCards";
 import Page from "../../../components/molecules/Page/Page";
 import QueryView from "../../../components/molecules/QueryView/QueryView";
@@ -65,14 +64,6 @@ const PhotoManager = ({ route }) => {
             {opened && (
                 <PhotoSheet photo={opened} photos={photos} onClose={() => setOpenId(null)} />
             )}
-            <LeaveGuard
-                when={uploads.some(({ error }) => !error || error.isOffline)}
-                icon="cloud-upload-outline"
-                title={t("editors.photos.leaveTitle")}
-                message={t("editors.photos.leaveMessage")}
-                cancelTitle={t("editors.photos.stay")}
-                confirmTitle={t("editors.photos.leave")}
-            />
         </Screen>
     );
 };

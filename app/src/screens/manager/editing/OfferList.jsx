@@ -6,13 +6,13 @@ import Button from "../../../components/atoms/Button/Button";
 import Card from "../../../components/atoms/Card/Card";
 import Row from "../../../components/atoms/Row/Row";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
+import HiddenNotice from "../../../components/molecules/HiddenNotice/HiddenNotice";
 import Page from "../../../components/molecules/Page/Page";
 import QueryView from "../../../components/molecules/QueryView/QueryView";
 import Screen from "../../../components/molecules/Screen/Screen";
 import { useListing } from "../../../queries/listings";
 import AddButton from "./AddButton";
 import DeleteDialog from "./DeleteDialog";
-import HiddenNotice from "./HiddenNotice";
 
 // A restaurant's courses or its coupons. `Outline` shows one, and `editor` names its screen.
 const OfferList = ({ restaurantId, collection, icon, editor, nameOf, Outline }) => {

@@ -1,5 +1,5 @@
-import Stack from "../../../components/atoms/Stack/Stack";
-import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
+import Stack from "../../atoms/Stack/Stack";
+import SectionCard from "../SectionCard/SectionCard";
 
 const FieldGroup = ({ title, children }) => (
     <SectionCard title={title}>

@@ -1,34 +1,41 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Card from "../../../components/atoms/Card/Card";
-import IconTile from "../../../components/atoms/IconTile/IconTile";
-import Row from "../../../components/atoms/Row/Row";
-import Stack from "../../../components/atoms/Stack/Stack";
-import Text from "../../../components/atoms/Text/Text";
-import Touchable from "../../../components/atoms/Touchable/Touchable";
-import PhotoGrid from "../../../components/molecules/PhotoGrid/PhotoGrid";
-import Sheet from "../../../components/molecules/Sheet/Sheet";
+import Card from "../../atoms/Card/Card";
+import IconTile from "../../atoms/IconTile/IconTile";
+import Row from "../../atoms/Row/Row";
+import Stack from "../../atoms/Stack/Stack";
+import Text from "../../atoms/Text/Text";
+import Touchable from "../../atoms/Touchable/Touchable";
+import PhotoGrid from "../PhotoGrid/PhotoGrid";
+import Sheet from "../Sheet/Sheet";
 import { useFormat } from "../../../utils/useFormat";
 import { styles } from "./styles";
 
-// The opening of a report, which a tap shows in full.
-const ReportCard = ({ report: { title, body, photos, reporterName, visitDate } }) => {
+// The opening of a report, which a tap shows in full. `header` takes the place of the
+// reporter's line, and children follow the photos.
+const ReportCard = ({
+    report: { title, body, photos, reporterName, visitDate },
+    header,
+    children,
+}) => {
     const { t } = useTranslation();
     const format = useFormat();
     const [isOpen, setOpen] = useState(false);
     const heading = (
         <>
-            <Row>
-                <IconTile icon="person" round />
-                <Stack gap={0} fill>
-                    <Text variant="tag">
-                        {reporterName || t("restaurant.reports.formerMember")}
-                    </Text>
-                    <Text variant="caption">
-                        {t("restaurant.reports.visited", { date: format.fullDate(visitDate) })}
-                    </Text>
-                </Stack>
-            </Row>
+            {header ?? (
+                <Row>
+                    <IconTile icon="person" round />
+                    <Stack gap={0} fill>
+                        <Text variant="tag">
+                            {reporterName || t("restaurant.reports.formerMember")}
+                        </Text>
+                        <Text variant="caption">
+                            {t("restaurant.reports.visited", { date: format.fullDate(visitDate) })}
+                        </Text>
+                    </Stack>
+                </Row>
+            )}
             <Text variant="title">{title}</Text>
         </>
     );
@@ -42,6 +49,7 @@ const ReportCard = ({ report: { title, body, photos, reporterName, visitDate } }
                 </Text>
             </Touchable>
             <PhotoGrid photos={photos} most={3} />
+            {children}
             {isOpen && (
                 <Sheet title={t("restaurant.reports.one")} onClose={() => setOpen(false)}>
                     <Card>

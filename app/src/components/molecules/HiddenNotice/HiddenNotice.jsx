@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import Notice from "../../../components/molecules/Notice/Notice";
+import Notice from "../Notice/Notice";
 
 const HiddenNotice = ({ item: { hidden, moderationReason } }) => {
     const { t } = useTranslation();

@@ -1,0 +1,22 @@
+import { formatPhone } from "@soraseki/domain/phone.js";
+import Photo from "../../../components/atoms/Photo/Photo";
+import RestaurantStatus from "../../../components/molecules/RestaurantStatus/RestaurantStatus";
+import { dotted, useFormat } from "../../../utils/useFormat";
+import { styles } from "./styles";
+import Summary from "./Summary";
+
+const RestaurantSummary = ({ restaurant, onPress }) => {
+    const format = useFormat();
+    const { cover, status, genres, address, phone } = restaurant;
+    return (
+        <Summary
+            picture={<Photo path={cover?.cardUrl} style={styles.cover} />}
+            tags={<RestaurantStatus status={status} />}
+            name={format.name(restaurant)}
+            details={[dotted(format.genres(genres.slice(0, 2)), formatPhone(phone)), address]}
+            onPress={onPress}
+        />
+    );
+};
+
+export default RestaurantSummary;
