@@ -9,11 +9,8 @@ const Menu = ({ courses, draft, onChoose }) => {
     const format = useFormat();
 
     const rowOf = (course) => {
-        const { id, name, priceYen, minParty, maxParty, description } = course;
-        const sizes =
-            minParty === maxParty
-                ? format.people(minParty)
-                : t("booking.partyRange", { minParty, maxParty });
+        const { id, name, priceYen, description } = course;
+        const sizes = format.partyRange(course);
         const fits = courseFits(course, draft.partySize);
         const chosen = course === draft.course;
         const terms = fits

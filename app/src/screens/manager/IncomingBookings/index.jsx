@@ -3,6 +3,8 @@ import Button from "../../../components/atoms/Button/Button";
 import RoundButton from "../../../components/atoms/RoundButton/RoundButton";
 import Stack from "../../../components/atoms/Stack/Stack";
 import Text from "../../../components/atoms/Text/Text";
+import DayBanner from "../../../components/molecules/DayBanner/DayBanner";
+import DayBar from "../../../components/molecules/DayBar/DayBar";
 import ErrorNotice from "../../../components/molecules/ErrorNotice/ErrorNotice";
 import PagedList from "../../../components/molecules/PagedList/PagedList";
 import Screen from "../../../components/molecules/Screen/Screen";
@@ -10,8 +12,6 @@ import SectionLabel from "../../../components/molecules/SectionLabel/SectionLabe
 import { usePushPermission } from "../../../hooks/usePushPermission";
 import { useLayout } from "../../../theme";
 import ChangeDialog from "./ChangeDialog";
-import DayBanner from "./DayBanner";
-import DayBar from "./DayBar";
 import GuestCard from "./GuestCard";
 import GuestSheet from "./GuestSheet";
 import { styles } from "./styles";

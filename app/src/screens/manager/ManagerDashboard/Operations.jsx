@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import Skeleton from "../../../components/atoms/Skeleton/Skeleton";
 import Tag from "../../../components/atoms/Tag/Tag";
 import Touchable from "../../../components/atoms/Touchable/Touchable";
+import DayBanner from "../../../components/molecules/DayBanner/DayBanner";
 import Notice from "../../../components/molecules/Notice/Notice";
 import Section from "../../../components/molecules/Section/Section";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
 import { useDaySheet, useRequests } from "../../../queries/incoming";
 import { useNow } from "../../../stores/clock";
-import DayBanner from "../IncomingBookings/DayBanner";
 
 // The day-to-day of a restaurant that has been published.
 const Operations = ({ listing, parts: { slots, ...page }, open }) => {

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import Banner from "../../../components/molecules/Banner/Banner";
+import Banner from "../Banner/Banner";
 import { dotted, useFormat } from "../../../utils/useFormat";
 import { useIsAbroad } from "../../../utils/useIsAbroad";
 

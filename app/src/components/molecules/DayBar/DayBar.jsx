@@ -1,10 +1,10 @@
 import { addDays } from "@soraseki/domain/time.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Button from "../../../components/atoms/Button/Button";
-import Chip from "../../../components/atoms/Chip/Chip";
-import RoundButton from "../../../components/atoms/RoundButton/RoundButton";
-import Row from "../../../components/atoms/Row/Row";
+import Button from "../../atoms/Button/Button";
+import Chip from "../../atoms/Chip/Chip";
+import RoundButton from "../../atoms/RoundButton/RoundButton";
+import Row from "../../atoms/Row/Row";
 import { useDevice } from "../../../services/device";
 import { useFormat } from "../../../utils/useFormat";
 import { styles } from "./styles";
