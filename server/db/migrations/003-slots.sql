@@ -40,12 +40,15 @@ CREATE TABLE editedDays (
 
 CREATE INDEX editedDaysByDay ON editedDays (day);
 
+-- A day either side of the date's UTC midnight, so that the index skips the restaurant's other slots.
 CREATE TRIGGER closingDateStopsSales AFTER INSERT ON closedDates BEGIN
-    UPDATE slots SET dayClosed = 1 WHERE restaurantId = new.restaurantId AND day = new.date;
+    UPDATE slots SET dayClosed = 1 WHERE restaurantId = new.restaurantId AND day = new.date
+        AND start BETWEEN unixepoch(new.date) * 1000 - 864e5 AND unixepoch(new.date) * 1000 + 864e5;
 END;
 
 CREATE TRIGGER reopeningDateResumesSales AFTER DELETE ON closedDates BEGIN
-    UPDATE slots SET dayClosed = 0 WHERE restaurantId = old.restaurantId AND day = old.date;
+    UPDATE slots SET dayClosed = 0 WHERE restaurantId = old.restaurantId AND day = old.date
+        AND start BETWEEN unixepoch(old.date) * 1000 - 864e5 AND unixepoch(old.date) * 1000 + 864e5;
 END;
 
 CREATE TRIGGER slotOnClosedDateIsOffSale AFTER INSERT ON slots

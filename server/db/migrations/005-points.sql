@@ -30,3 +30,5 @@ CREATE TABLE vouchers (
 ) STRICT;
 
 CREATE INDEX vouchersByUser ON vouchers (userId, id);
+-- Deleting a draft checks the foreign key.
+CREATE INDEX vouchersByRestaurant ON vouchers (restaurantId) WHERE restaurantId IS NOT NULL;

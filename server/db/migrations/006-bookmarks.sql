@@ -7,3 +7,5 @@ CREATE TABLE bookmarks (
 ) STRICT;
 
 CREATE INDEX bookmarksByUser ON bookmarks (userId, id);
+-- Deleting a draft checks the foreign key.
+CREATE INDEX bookmarksByRestaurant ON bookmarks (restaurantId);

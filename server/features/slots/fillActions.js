@@ -36,7 +36,7 @@ export const fillDays = ({ db, clock }, { restaurantId, pattern }, days) => {
         now,
     });
 
-    for (const { id } of remove) sql.removeSlot(db, id);
+    sql.removeSlots(db, remove);
     for (const slot of shrink) sql.setSeats(db, slot);
 
     const isCovered = coverageOf(hoursOf(db, restaurantId));
@@ -78,7 +78,7 @@ export const removeOldEmptySlots = ({ db, clock }) =>
     inTransaction(db, () => {
         const day = addDays(diningDayOf(clock.now()), -DAYS_EMPTY_SLOTS_KEPT);
         const batch = { day, limit: ROWS_PER_STEP };
-        const ids = sql.emptySlotsBefore(db, batch);
-        for (const id of ids) sql.removeSlot(db, id);
-        return ids.length + daySql.forgetEditsBefore(db, batch).changes >= ROWS_PER_STEP;
+        const slots = sql.emptySlotsBefore(db, batch);
+        sql.removeSlots(db, slots);
+        return slots.length + daySql.forgetEditsBefore(db, batch).changes >= ROWS_PER_STEP;
     });

@@ -17,10 +17,9 @@ export const applyHoursToSlots = (context, { id: restaurantId }, { before, after
     const future = stillToCome(spanOf(everyDayToCome(now)), now);
     const [wasCovered, isCovered] = [before, after].map(coverageOf);
 
-    for (const slot of sql.slotsIn(db, { restaurantId, now, ...future })) {
-        const { id, start } = slot;
-        const outsideHours = Number(!isCovered(start) && (slot.outsideHours || wasCovered(start)));
-        if (outsideHours !== slot.outsideHours) sql.setOutsideHours(db, { id, outsideHours });
-    }
+    const changesSide = ({ start, outsideHours }) =>
+        outsideHours ? isCovered(start) : !isCovered(start) && wasCovered(start);
+
+    sql.flipOutsideHours(db, sql.startsIn(db, { restaurantId, ...future }).filter(changesSide));
     return bookingsCutOff(context, restaurantId, future);
 };

@@ -26,7 +26,6 @@ export const dropPattern = ({ db, clock }, { id: restaurantId }) =>
         const days = everyDayToCome(now);
         const edited = daySql.editedDays(db, { restaurantId, ...days });
         const slots = sql.slotsIn(db, { restaurantId, now, ...stillToCome(spanOf(days), now) });
-        for (const { id, day, booked } of slots) {
-            if (!booked && !edited.includes(day)) sql.removeSlot(db, id);
-        }
+        const unwanted = slots.filter(({ day, booked }) => !booked && !edited.includes(day));
+        sql.removeSlots(db, unwanted);
     });

@@ -56,5 +56,5 @@ export const adjustSeats = (context, manager, id, { change }) =>
 export const removeSlot = (context, manager, id) =>
     editSlot(context, manager, id, (slot) => {
         if (slot.booked) throw slotIsBooked();
-        sql.removeSlot(context.db, slot.id);
+        sql.removeSlots(context.db, [slot]);
     });

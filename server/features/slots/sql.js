@@ -1,4 +1,4 @@
-import { all, one, run, value, values } from "../../db/statements.js";
+import { all, one, run, value } from "../../db/statements.js";
 
 const IN_SPAN = "restaurantId = :restaurantId AND start >= :from AND start < :until";
 
@@ -50,18 +50,27 @@ export const setStopped = run("UPDATE slots SET stopped = :stopped WHERE id = :i
 
 export const setStoppedIn = run(`UPDATE slots SET stopped = :stopped WHERE ${IN_SPAN}`);
 
-export const setOutsideHours = run("UPDATE slots SET outsideHours = :outsideHours WHERE id = :id");
+export const startsIn = all(`
+    SELECT id, start, outsideHours FROM slots WHERE ${IN_SPAN} AND NOT removed`);
 
-const deleteIfNeverBooked = run(`
-    DELETE FROM slots WHERE id = ? AND NOT EXISTS (SELECT 1 FROM bookings WHERE slotId = slots.id)`);
-
-const markRemoved = run("UPDATE slots SET removed = 1 WHERE id = ?");
-
-export const removeSlot = (db, id) => {
-    if (deleteIfNeverBooked(db, id).changes === 0) markRemoved(db, id);
+// Makes a function of (db, slots) that changes them all in one statement.
+const forSlots = (change) => {
+    const statement = run(`${change} id IN (SELECT value FROM json_each(?))`);
+    return (db, slots) => statement(db, JSON.stringify(slots.map(({ id }) => id)));
 };
 
-export const emptySlotsBefore = values(`
+export const flipOutsideHours = forSlots("UPDATE slots SET outsideHours = NOT outsideHours WHERE");
+
+const deleteNeverBooked = forSlots(`
+    DELETE FROM slots WHERE NOT EXISTS (SELECT 1 FROM bookings WHERE slotId = slots.id) AND`);
+
+const markRemoved = forSlots("UPDATE slots SET removed = 1 WHERE");
+
+export const removeSlots = (db, slots) => {
+    if (deleteNeverBooked(db, slots).changes < slots.length) markRemoved(db, slots);
+};
+
+export const emptySlotsBefore = all(`
     SELECT id FROM slots WHERE day < :day AND seatsTaken = 0 AND NOT removed LIMIT :limit`);
 
 export const openBookingsCutOff = all(`
