@@ -26,9 +26,11 @@ export const liveRestaurant = (db, id) => {
 };
 
 // Recent closed dates still matter: to last night's late hours, and to phones west of Japan.
+export const earliestClosedDate = (now) => addDays(japanDate(now), -2);
+
 export const scheduleOf = (db, id, now) => ({
     hours: sql.hoursOf(db, id),
-    closedDates: sql.closedDatesOf(db, { id, since: addDays(japanDate(now), -2) }),
+    closedDates: sql.closedDatesOf(db, { id, since: earliestClosedDate(now) }),
 });
 
 export const couponsOf = (db, id, now) => sql.unexpiredCouponsOf(db, { id, today: japanDate(now) });
