@@ -34,6 +34,8 @@ export const buildServer = ({
         trustProxy,
         frameworkErrors: sendError,
         bodyLimit: LIMITS.jsonBytes,
+        // Node's own 16 KB would cut off a long pasted search before its limit could be named.
+        http: { maxHeaderSize: LIMITS.jsonBytes },
         // Long enough for the largest photo over a weak signal.
         requestTimeout: 5 * MINUTE,
     });

@@ -39,10 +39,13 @@ export const withLength = (schema, { min, max }) =>
             ),
         );
 
+// Half of a surrogate pair, as from a cut emoji, cannot be stored as UTF-8. Text of only invisible
+// characters is blank.
 const tidyParagraphs = (typed) =>
     typed
         .replace(/\r\n?/g, "\n")
-        .replace(/[\0-\x08\x0b-\x1f\x7f]/g, "")
+        .replace(/[\0-\x08\x0b-\x1f\x7f\ud800-\udfff]/gu, "")
+        .replace(/^[\s\u200b-\u200f\u202a-\u202e\u2060]+$/, "")
         .trim();
 
 const tidyLine = (typed) => tidyParagraphs(typed).replace(/[\n\t]+/g, " ");

@@ -53,6 +53,12 @@ test("characters are code points", () => {
     assert.equal(complaint(note, "𠮷".repeat(201)), "Use at most 200 characters");
 });
 
+test("a cut emoji is dropped, and invisible text is blank", () => {
+    const name = fields.line({ max: 50 });
+    readsAs(name, ["👩‍🍳 Aoi\ud83c", "\udf63👩‍🍳 Aoi"], "👩‍🍳 Aoi");
+    assert.equal(complaint(name, "\u200b \u202e"), "Required");
+});
+
 test("a blank optional field clears its value", () => {
     readsAs(fields.optional(fields.anyPhone), ["", "　"], null);
 });

@@ -16,12 +16,12 @@ export const idempotencyHeaders = z.looseObject({
     "idempotency-key": z.string().min(1).max(255).optional(),
 });
 
-export const attemptOf = ({ user, routeOptions, headers, body }) =>
+export const attemptOf = ({ user, routeOptions, headers, params, body }) =>
     headers["idempotency-key"] && {
         userId: user.id,
         route: routeOptions.url,
         key: headers["idempotency-key"],
-        bodyHash: digest(JSON.stringify(body ?? {})),
+        bodyHash: digest(JSON.stringify([params, body ?? {}])),
     };
 
 // Runs `work` in a transaction that also stores its answer, so that a repeat of the attempt gets
