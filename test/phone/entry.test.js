@@ -17,15 +17,6 @@ jest.mock("expo-constants", () => ({
     ...jest.requireActual("expo-constants"),
     default: { executionEnvironment: "bare", linkingUri: "soraseki://" },
 }));
-jest.mock("expo-notifications", () => ({
-    AndroidImportance: {},
-    addNotificationReceivedListener: () => ({ remove: () => {} }),
-    addNotificationResponseReceivedListener: () => ({ remove: () => {} }),
-    setNotificationHandler: () => {},
-    getLastNotificationResponse: () => null,
-    requestPermissionsAsync: async () => ({ granted: true }),
-    setNotificationChannelAsync: async () => null,
-}));
 jest.mock("expo-location", () => ({
     Accuracy: {},
     getForegroundPermissionsAsync: async () => ({ granted: true }),

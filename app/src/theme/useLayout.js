@@ -1,9 +1,9 @@
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { useWindowDimensions } from "react-native";
 import { narrowColumn } from "./shape";
 
-// Follows the app's own frame, which changes with rotation and split screens.
+// Follows the window, which changes with rotation and split screens.
 export const useLayout = () => {
-    const { width, height } = useSafeAreaFrame();
+    const { width, height } = useWindowDimensions();
     const isTablet = width >= narrowColumn.maxWidth;
     return { width, height, isTablet, columns: isTablet ? 2 : 1 };
 };
