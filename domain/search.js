@@ -6,6 +6,9 @@ export const RADIUS_CHOICES = [0.5, 1, 3, 5];
 const DEFAULT_RADIUS = 5;
 export const WIDEST_RADIUS = 50;
 
+// Bounds lift the default radius, so that the place only gives distances.
+export const WHOLE_WORLD = { north: 90, south: -90, east: 180, west: -180 };
+
 // A time alone means today. A point alone means its neighbourhood, unless something else says
 // which restaurants are wanted: then it only gives their distances.
 export const withDefaults = (query) => {

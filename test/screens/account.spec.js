@@ -14,7 +14,7 @@ test("a diner edits their details, and is asked before losing them", async ({ ap
     const diner = api.given.user();
     const page = await openApp("/account", { as: diner });
     await button(page, "Name and phone").click();
-    await field(page, "Phone (optional)").fill("０９０ー１２３４ー５６７８");
+    await field(page, "Phone number (optional)").fill("０９０ー１２３４ー５６７８");
     await button(page, "Back").click();
     await button(page, "Keep editing").click();
     await button(page, "Save").click();

@@ -1,4 +1,4 @@
-import { RADIUS_CHOICES } from "@soraseki/domain/search.js";
+import { RADIUS_CHOICES, WHOLE_WORLD } from "@soraseki/domain/search.js";
 import { japanDate } from "@soraseki/domain/time.js";
 import { useMemo } from "react";
 import { currentTime, useNow } from "./clock";
@@ -88,13 +88,10 @@ export const reaching = (distance) =>
 
 export const reachOf = ({ reach, radius }) => reach ?? radius;
 
-// Bounds lift the API's default radius, so that the place only gives distances.
-const EVERYWHERE = { north: 90, south: -90, east: 180, west: -180 };
-
 // The API's query. A map's `bounds` take the place of the radius.
 export const queryOf = ({ radius, reach, genres, ...filters }, { lat, lng, tz }, bounds) => {
     const distance = reachOf({ radius, reach });
-    const extent = bounds ?? (distance === "anywhere" ? EVERYWHERE : { radius: distance });
+    const extent = bounds ?? (distance === "anywhere" ? WHOLE_WORLD : { radius: distance });
     const inForce = Object.entries({ ...filters, genres: genres.join() }).filter(([, set]) => set);
     return { ...Object.fromEntries(inForce), ...extent, lat, lng, tz };
 };

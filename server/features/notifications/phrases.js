@@ -1,6 +1,7 @@
 // Each event is a title and perhaps a sentence to go with it. Events are named by the kind of
 // notification or, where it says more, by what ended the booking.
 const en = {
+    dateLocale: "en-GB",
     diner: {
         requested: ["Request sent", "We'll tell you as soon as the restaurant answers."],
         confirmed: ["Booking confirmed"],
@@ -32,6 +33,7 @@ const en = {
 };
 
 const ja = {
+    dateLocale: "ja",
     diner: {
         requested: ["予約リクエストを送信しました", "お店から回答があり次第お知らせします。"],
         confirmed: ["予約が確定しました"],

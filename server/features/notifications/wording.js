@@ -7,7 +7,10 @@ const formats = (options) =>
     Object.fromEntries(
         LANGUAGES.map((language) => [
             language,
-            new Intl.DateTimeFormat(language, { timeZone: JAPAN_ZONE, ...options }),
+            new Intl.DateTimeFormat(PHRASES[language].dateLocale, {
+                timeZone: JAPAN_ZONE,
+                ...options,
+            }),
         ]),
     );
 

@@ -6,7 +6,7 @@ import { Keyboard } from "react-native";
 import BookingFacts from "../../../components/molecules/BookingFacts/BookingFacts";
 import CancelTerms from "../../../components/molecules/CancelTerms/CancelTerms";
 import ErrorNotice from "../../../components/molecules/ErrorNotice/ErrorNotice";
-import Field from "../../../components/molecules/Field/Field";
+import PhoneField from "../../../components/molecules/PhoneField/PhoneField";
 import Notice from "../../../components/molecules/Notice/Notice";
 import Sheet from "../../../components/molecules/Sheet/Sheet";
 import { useNow } from "../../../stores/clock";
@@ -100,16 +100,7 @@ const Review = ({ restaurant, draft, slotsQuery, book, onMove, onClose }) => {
                 />
             )}
             {!startsSoon && cancelTerms}
-            {asksForPhone && (
-                <Field
-                    control={control}
-                    name="phone"
-                    label={t("booking.phone")}
-                    hint={t("booking.phoneHint")}
-                    inputMode="tel"
-                    autoComplete="tel"
-                />
-            )}
+            {asksForPhone && <PhoneField control={control} hint={t("booking.phoneHint")} />}
         </Sheet>
     );
 };

@@ -2,6 +2,7 @@ import { formatPhone } from "@soraseki/domain/phone.js";
 import { profileSchema } from "@soraseki/domain/schemas/accounts.js";
 import { useTranslation } from "react-i18next";
 import Field from "../../../components/molecules/Field/Field";
+import PhoneField from "../../../components/molecules/PhoneField/PhoneField";
 import FormPage from "../../../components/molecules/FormPage/FormPage";
 import Screen from "../../../components/molecules/Screen/Screen";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
@@ -31,14 +32,7 @@ const Profile = ({ navigation }) => {
                     hint={t("auth.displayNameHint")}
                     autoComplete="name"
                 />
-                <Field
-                    control={control}
-                    name="phone"
-                    label={t("account.phone")}
-                    hint={t("account.phoneHint")}
-                    inputMode="tel"
-                    autoComplete="tel"
-                />
+                <PhoneField control={control} hint={t("account.phoneHint")} />
             </FormPage>
         </Screen>
     );
