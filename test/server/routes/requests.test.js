@@ -4,7 +4,7 @@ import { startApi } from "../../support/api.js";
 import { COURSE } from "./examples.js";
 
 test("a URL that is unreadable or very long is refused in the caller's language", async (t) => {
-    const address = await startApi(t).app.listen({ host: "127.0.0.1" });
+    const address = await startApi(t).app.listen({ host: "127.0.0.1", port: 0 });
     const answerTo = async (path) =>
         (await fetch(address + path, { headers: { "accept-language": "ja" } })).json();
 
