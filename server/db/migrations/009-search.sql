@@ -267,11 +267,23 @@ END;
 CREATE TRIGGER searchDaysFollowNewEntry AFTER INSERT ON searchEntries
 BEGIN INSERT INTO searchRedoDays VALUES (new.id, NULL); END;
 
-CREATE TRIGGER searchDaysFollowChangedEntry AFTER UPDATE ON searchEntries
-WHEN (new.lat, new.lng, new.genreBits, new.band, new.publishedAt)
-        <> (old.lat, old.lng, old.genreBits, old.band, old.publishedAt)
-    OR (new.onlineBooking, new.instantBooking) <> (old.onlineBooking, old.instantBooking)
+CREATE TRIGGER searchDaysFollowOnlineBooking AFTER UPDATE ON searchEntries
+WHEN new.onlineBooking <> old.onlineBooking
 BEGIN INSERT INTO searchRedoDays VALUES (new.id, old.place); END;
+
+CREATE TRIGGER searchDaysFollowChangedEntry AFTER UPDATE ON searchEntries
+WHEN new.onlineBooking AND old.onlineBooking
+    AND (new.lat, new.lng, new.genreBits, new.band, new.publishedAt, new.instantBooking)
+        <> (old.lat, old.lng, old.genreBits, old.band, old.publishedAt, old.instantBooking)
+BEGIN
+    UPDATE searchDays SET
+        dayPlace = dayPlace - old.place + new.place, instantBooking = new.instantBooking,
+        genreBits = new.genreBits, band = new.band, publishedAt = new.publishedAt,
+        lat = new.lat, lng = new.lng, x = new.x, y = new.y, z = new.z
+    WHERE id = new.id AND dayPlace IN (
+        SELECT (unixepoch(day) / 86400 << 48) + old.place FROM slots WHERE restaurantId = new.id
+    );
+END;
 
 CREATE TRIGGER searchDaysFollowRemovedEntry AFTER DELETE ON searchEntries
 BEGIN INSERT INTO searchRedoDays VALUES (old.id, old.place); END;
