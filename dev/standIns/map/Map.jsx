@@ -34,6 +34,7 @@ const viewOf = (map) => {
 
 const LeafletMap = ({ label, frame, markers, line, still, ...handlers }) => {
     const container = useRef(null);
+    const canvas = useRef(null);
     const [map, setMap] = useState(null);
     const [firstFrame] = useState(frame);
     const tell = useEffectEvent((handler, news) => handlers[handler]?.(news));
@@ -58,6 +59,13 @@ const LeafletMap = ({ label, frame, markers, line, still, ...handlers }) => {
     }, [firstFrame]);
 
     useEffect(() => {
+        if (!map) return;
+        import("./basemap")
+            .then(({ addBasemap }) => canvas.current && addBasemap(map, canvas.current))
+            .catch((error) => tell("onFail", error));
+    }, [map]);
+
+    useEffect(() => {
         if (frame === firstFrame) return;
         const animate = !matchMedia("(prefers-reduced-motion)").matches;
         map?.flyToBounds(cornersOf(frame), { animate, duration: 0.35 });
@@ -77,7 +85,9 @@ const LeafletMap = ({ label, frame, markers, line, still, ...handlers }) => {
 
     return (
         <>
-            <div ref={container} role="region" aria-label={label} inert={still} className="map" />
+            <div ref={container} role="region" aria-label={label} inert={still} className="map">
+                <canvas ref={canvas} />
+            </div>
             {map && markers.map(({ key, ...marker }) => <Marker key={key} map={map} {...marker} />)}
         </>
     );

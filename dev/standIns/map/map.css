@@ -8,6 +8,7 @@
 }
 .map > canvas {
     position: absolute;
+    inset: 0;
     width: 100%;
     height: 100%;
 }
