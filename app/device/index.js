@@ -4,7 +4,7 @@ export { default as DateTimePicker } from "./DateTimePicker";
 export { dial } from "./dial";
 export { formFile } from "./formFile";
 export { location } from "./location";
-export { default as Map } from "./Map";
+export { Map } from "./map";
 export { push } from "./push";
 export { timeZone } from "./timeZone";
 export { tokenStore } from "./tokenStore";

@@ -34,3 +34,20 @@ jest.mock("expo-notifications", () => ({
     getLastNotificationResponse: jest.fn(() => null),
     clearLastNotificationResponse: jest.fn(),
 }));
+
+// It ships no mock. Plain views keep the props, and take the events that a test fires.
+jest.mock("react-native-maps", () => {
+    const { createElement, useImperativeHandle } = jest.requireActual("react");
+    const animateToRegion = jest.fn();
+    const MapView = ({ ref, ...props }) => {
+        useImperativeHandle(ref, () => ({ animateToRegion }));
+        return createElement("MapView", props);
+    };
+    return {
+        __esModule: true,
+        default: Object.assign(MapView, { animateToRegion }),
+        Marker: "Marker",
+        Polyline: "Polyline",
+        PROVIDER_GOOGLE: "google",
+    };
+});

@@ -10,3 +10,4 @@ export const fetchResults = asking("/restaurants");
 export const fetchAlternatives = asking("/restaurants/alternatives");
 export const fetchSuggestions = asking("/suggestions");
 export const fetchPlaces = asking("/places");
+export const fetchMap = asking("/map");

@@ -28,6 +28,9 @@ export const useResults = (query, options) =>
 export const useResultCount = (query) =>
     useQuery({ ...asking("count", api.fetchResults, { ...query, limit: 1 }), ...steady });
 
+export const useMapMarkers = (query, options) =>
+    useQuery({ ...asking("map", api.fetchMap, query), ...steady, ...fresh, ...options });
+
 export const useAlternatives = (query) =>
     useQuery({ ...asking("alternatives", api.fetchAlternatives, query), ...fresh });
 

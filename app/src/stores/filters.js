@@ -1,3 +1,4 @@
+import { TOKYO_STATION_POINT } from "@soraseki/domain/japan.js";
 import { RADIUS_CHOICES, WHOLE_WORLD } from "@soraseki/domain/search.js";
 import { japanDate } from "@soraseki/domain/time.js";
 import { useMemo } from "react";
@@ -11,8 +12,7 @@ const TOKYO_STATION = {
     nameLatin: "Tokyo",
     prefecture: "東京都",
     prefectureLatin: "Tokyo",
-    lat: 35.681236,
-    lng: 139.767125,
+    ...TOKYO_STATION_POINT,
 };
 
 // What a new search starts from. The place, the radius and the party size carry over.
@@ -77,7 +77,9 @@ export const currentSpot = () => useStore.getState().spot;
 // True until the diner picks a place of their own, and again after "Near me".
 export const followsDiner = () => useStore.getState().followsDiner;
 
-export const chooseArea = (area) => useStore.setState({ area, spot: null, followsDiner: false });
+// A copy, so that choosing the same area again brings a panned map back to it.
+export const chooseArea = (area) =>
+    useStore.setState({ area: { ...area }, spot: null, followsDiner: false });
 
 export const chooseSpot = (kind, { lat, lng }) =>
     useStore.setState({ spot: { kind, lat, lng }, followsDiner: kind === "here" });

@@ -1,5 +1,7 @@
+import Access from "../../screens/guest/Access";
 import MapSearch from "../../screens/guest/MapSearch";
 
 export default {
     Map: { screen: MapSearch, path: "map" },
+    Access: { screen: Access, path: "restaurants/:restaurantId/access" },
 };

@@ -31,6 +31,14 @@ export const CountMark = ({ count }) => (
     </Box>
 );
 
+export const StationMark = () => (
+    <Box>
+        <View style={[styles.disc, styles.station]}>
+            <Icon name="train" tone="white" size={15} />
+        </View>
+    </Box>
+);
+
 export const HereMark = () => (
     <Box style={styles.halo}>
         <View style={[styles.disc, styles.here]} />

@@ -21,6 +21,7 @@ export const styles = StyleSheet.create({
         borderColor: palette.action,
         backgroundColor: palette.card,
     },
+    station: { ...atLeast(28), borderRadius: radius.tag, backgroundColor: palette.success },
     here: { ...atLeast(20), backgroundColor: palette.accent },
     // Lifts the pin until its tip is in the middle.
     pin: { paddingBottom: 36 },

@@ -8,7 +8,8 @@ import Text from "../../atoms/Text/Text";
 import Overlay from "../Overlay/Overlay";
 import { styles } from "./styles";
 
-const Sheet = ({ visible, title, footer, scrollRef, onClose, children }) => {
+// With `holdsList`, the children scroll by themselves.
+const Sheet = ({ visible, holdsList, title, footer, scrollRef, onClose, children }) => {
     const { t } = useTranslation();
     const { bottom } = useSafeAreaInsets();
     return (
@@ -25,13 +26,17 @@ const Sheet = ({ visible, title, footer, scrollRef, onClose, children }) => {
                         onPress={() => onClose()}
                     />
                 </Row>
-                <ScrollView
-                    ref={scrollRef}
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={styles.content}
-                >
-                    {children}
-                </ScrollView>
+                {holdsList ? (
+                    children
+                ) : (
+                    <ScrollView
+                        ref={scrollRef}
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={styles.content}
+                    >
+                        {children}
+                    </ScrollView>
+                )}
                 {footer && (
                     <Stack gap={8} style={styles.footer}>
                         {footer}

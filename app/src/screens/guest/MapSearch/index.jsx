@@ -1,9 +1,22 @@
 import { useTranslation } from "react-i18next";
+import RoundButton from "../../../components/atoms/RoundButton/RoundButton";
 import Screen from "../../../components/molecules/Screen/Screen";
+import ResultMap from "./ResultMap";
 
-const MapSearch = () => {
+const MapSearch = ({ navigation }) => {
     const { t } = useTranslation();
-    return <Screen isTab title={t("common.tabs.Map")} />;
+    const findArea = (
+        <RoundButton
+            icon="search"
+            label={t("search.changeArea")}
+            onPress={() => navigation.navigate("AreaPicker")}
+        />
+    );
+    return (
+        <Screen isTab title={t("common.tabs.Map")} action={findArea}>
+            <ResultMap />
+        </Screen>
+    );
 };
 
 export default MapSearch;

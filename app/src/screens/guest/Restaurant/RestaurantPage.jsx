@@ -12,6 +12,7 @@ import { useBookmarks } from "../../../hooks/useBookmarks";
 import { useFilters } from "../../../stores/filters";
 import { showToast } from "../../../stores/toast";
 import { useFormat } from "../../../utils/useFormat";
+import AccessSection from "./AccessSection";
 import Actions from "./Actions";
 import Coupons from "./Coupons";
 import Courses from "./Courses";
@@ -93,6 +94,7 @@ const RestaurantPage = ({ restaurant, isPreview, error, onRefresh }) => {
                     <Stack gap={18} style={styles.column}>
                         <Photos photos={restaurant.photos} />
                         <Reports {...sectionProps} />
+                        <AccessSection {...sectionProps} />
                         <Details {...sectionProps} />
                     </Stack>
                 </Row>

@@ -33,4 +33,6 @@ export const styles = StyleSheet.create({
     periods: { textAlign: "right" },
     timesDay: { paddingHorizontal: 14, paddingVertical: 10 },
     call: { minWidth: 104 },
+    // Touches pass through it, so that a drag scrolls the page.
+    map: { height: 180, pointerEvents: "none" },
 });

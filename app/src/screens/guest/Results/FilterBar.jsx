@@ -20,6 +20,8 @@ const FilterBar = ({ bounds }) => {
     const sheetChips = useSheetChips(filters);
     const [opened, setOpened] = useState(null);
     const close = () => setOpened(null);
+    // A map has an "Open now" of its own.
+    const toggles = TOGGLES.filter((name) => !bounds || name !== "openNow");
 
     return (
         <View style={styles.bar}>
@@ -57,7 +59,7 @@ const FilterBar = ({ bounds }) => {
                         onPress={() => setOpened({ name, Control })}
                     />
                 ))}
-                {TOGGLES.map((name) => (
+                {toggles.map((name) => (
                     <Chip
                         key={name}
                         role="checkbox"

@@ -1,6 +1,10 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import RoundButton from "../../../components/atoms/RoundButton/RoundButton";
 import Screen from "../../../components/molecules/Screen/Screen";
+import { useHasMap } from "../../../services/map";
 import { isBookNow, useFilters } from "../../../stores/filters";
+import ResultMap from "../MapSearch/ResultMap";
 import FilterBar from "./FilterBar";
 import ResultList from "./ResultList";
 
@@ -14,10 +18,24 @@ const titleOf = (filters) => {
 
 const Results = () => {
     const { t } = useTranslation();
+    const [showsMap, setShowsMap] = useState(false);
+    const toggle = useHasMap() && (
+        <RoundButton
+            icon={showsMap ? "list" : "map-outline"}
+            label={t(showsMap ? "map.showList" : "map.showMap")}
+            onPress={() => setShowsMap(!showsMap)}
+        />
+    );
     return (
-        <Screen title={t(titleOf(useFilters()))}>
-            <FilterBar />
-            <ResultList />
+        <Screen title={t(titleOf(useFilters()))} action={toggle}>
+            {showsMap ? (
+                <ResultMap />
+            ) : (
+                <>
+                    <FilterBar />
+                    <ResultList />
+                </>
+            )}
         </Screen>
     );
 };

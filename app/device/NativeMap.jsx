@@ -1,15 +1,13 @@
-import Constants from "expo-constants";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from "react-native-maps";
 import { palette } from "../src/theme";
 
-const hasKey = Constants.expoConfig.extra.hasMapsKey[Platform.OS];
-
 // The library reports no errors. Without Google Play services, say, it just never gets ready.
 const LONGEST_START = 15_000;
 
 const MOVE_DURATION = 350;
+const MARKER_DRAWING_TIME = 1000;
 const CENTRED = { x: 0.5, y: 0.5 };
 
 // Other restaurants' icons would pass for our pins.
@@ -39,7 +37,29 @@ const boundsOf = ({ latitude, longitude, latitudeDelta, longitudeDelta }) => {
     };
 };
 
+const NativeMarker = ({ at, label, view, layer, onPress }) => {
+    // Google's map on iOS redraws a tracked marker on every frame.
+    const [isDrawn, setDrawn] = useState(false);
+    useEffect(() => {
+        const drawing = setTimeout(setDrawn, MARKER_DRAWING_TIME, true);
+        return () => clearTimeout(drawing);
+    }, []);
+    return (
+        <Marker
+            accessibilityLabel={label}
+            coordinate={coordinateOf(at)}
+            anchor={CENTRED}
+            zIndex={layer}
+            tracksViewChanges={!isDrawn}
+            onPress={() => onPress?.()}
+        >
+            {view}
+        </Marker>
+    );
+};
+
 const NativeMap = ({
+    provider,
     label,
     frame,
     markers,
@@ -81,7 +101,7 @@ const NativeMap = ({
         <MapView
             ref={map}
             accessibilityLabel={label}
-            provider={hasKey ? PROVIDER_GOOGLE : undefined}
+            provider={provider}
             initialRegion={regionOf(firstFrame)}
             customMapStyle={WITHOUT_BUSINESSES}
             userInterfaceStyle="light"
@@ -110,21 +130,15 @@ const NativeMap = ({
                     strokeWidth={4}
                 />
             )}
-            {markers.map((marker) => (
-                <Marker
-                    key={marker.key}
-                    accessibilityLabel={marker.label}
-                    coordinate={coordinateOf(marker.at)}
-                    anchor={CENTRED}
-                    zIndex={marker.layer}
-                    onPress={() => marker.onPress?.()}
-                >
-                    {marker.view}
-                </Marker>
+            {markers.map(({ key, ...marker }) => (
+                <NativeMarker key={key} {...marker} />
             ))}
         </MapView>
     );
 };
 
+const GoogleMap = (props) => <NativeMap provider={PROVIDER_GOOGLE} {...props} />;
+
 // With no key, iOS shows Apple's map, and Android would crash.
-export default hasKey || Platform.OS === "ios" ? NativeMap : null;
+export const mapFor = (hasKey) =>
+    hasKey[Platform.OS] ? GoogleMap : Platform.select({ ios: NativeMap, android: null });
