@@ -28,6 +28,9 @@ test("a report's draft survives a restart, and is published once though the repl
     await choice(page, /^6 Jan/).click();
     await field(page, "Title").fill("Worth the queue");
     await field(page, "Report").fill("𠮷".repeat(100));
+    await pickPhotos(page, [Buffer.from("not a picture")]);
+    await expect(button(page, "Retry or remove the failed photos")).toBeDisabled();
+    await button(page, "Leave this photo out").click();
     await pickPhotos(page, Array(11).fill(await jpeg(40, 30)));
     await expect(text(page, "10 / 10")).toBeVisible();
     await expect(button(page, "Add photos")).toBeHidden();

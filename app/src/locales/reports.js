@@ -39,6 +39,7 @@ export const en = {
     discardNote: "Its text and photos cannot be brought back.",
     publish: "Publish",
     waitForPhotos: "Waiting for the photos",
+    mendPhotos: "Retry or remove the failed photos",
     published: "Your report is published",
 };
 
@@ -80,5 +81,6 @@ export const ja = {
     discardNote: "本文と写真は元に戻せません。",
     publish: "公開する",
     waitForPhotos: "写真のアップロード待ち",
+    mendPhotos: "失敗した写真を確認してください",
     published: "レポートを公開しました",
 };

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import * as api from "../api/session";
-import { keepReportDraft } from "../stores/reportDraft";
-import { beginSession, endSession, updateAccount } from "../stores/session";
+import { dropReportDraft } from "../stores/reportDraft";
+import { beginSession, endSession, updateAccount, useAccount } from "../stores/session";
 import { ACCOUNT, useAccountQuery } from "./session";
 
 const useChange = (mutationFn, onSuccess) =>
@@ -15,11 +15,13 @@ export const useRequestResetCode = () => useChange(api.requestResetCode);
 
 export const useResetPassword = () => useChange(api.resetPassword, beginSession);
 
-export const useDeleteAccount = () =>
-    useChange(api.deleteAccount, () => {
-        keepReportDraft(undefined);
+export const useDeleteAccount = () => {
+    const account = useAccount();
+    return useChange(api.deleteAccount, () => {
+        dropReportDraft(account);
         endSession();
     });
+};
 
 export const useDeletion = () =>
     useAccountQuery({ queryKey: [ACCOUNT, "deletion"], queryFn: api.fetchDeletion, gcTime: 0 });

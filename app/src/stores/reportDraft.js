@@ -1,16 +1,12 @@
 import { createPersisted } from "./persisted";
-import { useAccount, useSession } from "./session";
 
 // By account id, so that signing out loses nothing and the next account sees nothing.
 const useDrafts = createPersisted("reportDrafts", {});
 
-const accountId = () => useSession.getState().account.id;
+export const useReportDraft = ({ id }) => useDrafts((drafts) => drafts[id]);
 
-export const useReportDraft = () => {
-    const { id } = useAccount();
-    return useDrafts((drafts) => drafts[id]);
-};
+export const storedReportDraft = ({ id }) => useDrafts.getState()[id];
 
-export const storedReportDraft = () => useDrafts.getState()[accountId()];
+export const keepReportDraft = ({ id }, draft) => useDrafts.setState({ [id]: draft });
 
-export const keepReportDraft = (draft) => useDrafts.setState({ [accountId()]: draft });
+export const dropReportDraft = (account) => keepReportDraft(account, undefined);

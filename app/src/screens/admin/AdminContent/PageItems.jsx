@@ -31,27 +31,30 @@ const Controls = ({ record, hidden = record.hidden, ...subject }) => {
     const { restaurantId, restaurant, reporterId, reporterName, moderationReason } = record;
     return (
         <>
-            <Row wrap style={styles.links}>
-                <Link
-                    icon="storefront-outline"
-                    title={format.name(restaurant)}
-                    to={["AdminRestaurant", { restaurantId }]}
-                />
-                {!!reporterName && (
-                    <Link
-                        icon="person-outline"
-                        title={reporterName}
-                        to={["AdminAccount", { userId: reporterId }]}
-                    />
-                )}
-            </Row>
             <HiddenNotice item={{ hidden, moderationReason }} />
-            <DecisionButtons
-                record={record}
-                decisions={[hidden ? "unhide" : "hide"]}
-                small
-                {...subject}
-            />
+            <Row align="flex-end">
+                <Row wrap fill style={styles.links}>
+                    <Link
+                        icon="storefront-outline"
+                        title={format.name(restaurant)}
+                        to={["AdminRestaurant", { restaurantId }]}
+                    />
+                    {!!reporterName && (
+                        <Link
+                            icon="person-outline"
+                            title={reporterName}
+                            to={["AdminAccount", { userId: reporterId }]}
+                        />
+                    )}
+                </Row>
+                <DecisionButtons
+                    record={record}
+                    decisions={[hidden ? "unhide" : "hide"]}
+                    small
+                    fill={false}
+                    {...subject}
+                />
+            </Row>
         </>
     );
 };

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { TOUCH_TARGET } from "../../../theme";
 
 export const styles = StyleSheet.create({
-    links: { columnGap: 16, rowGap: 0, marginVertical: -8 },
+    links: { columnGap: 16, rowGap: 0 },
     link: {
         maxWidth: "100%",
         minHeight: TOUCH_TARGET,

@@ -2,6 +2,7 @@ import { formatPhone } from "@soraseki/domain/phone.js";
 import { useTranslation } from "react-i18next";
 import IconTile from "../../../components/atoms/IconTile/IconTile";
 import Tag from "../../../components/atoms/Tag/Tag";
+import { PICTURE_SIZE } from "./styles";
 import Summary from "./Summary";
 
 const AccountSummary = ({ user, onPress }) => {
@@ -10,7 +11,12 @@ const AccountSummary = ({ user, onPress }) => {
     return (
         <Summary
             picture={
-                <IconTile icon="person" tone={suspendedAt ? "danger" : "action"} size={56} round />
+                <IconTile
+                    icon="person"
+                    tone={suspendedAt ? "danger" : "action"}
+                    size={PICTURE_SIZE}
+                    round
+                />
             }
             tags={
                 <>

@@ -1,7 +1,7 @@
 import { formatPhone } from "@soraseki/domain/phone.js";
 import Photo from "../../../components/atoms/Photo/Photo";
 import RestaurantStatus from "../../../components/molecules/RestaurantStatus/RestaurantStatus";
-import { dotted, useFormat } from "../../../utils/useFormat";
+import { useFormat } from "../../../utils/useFormat";
 import { styles } from "./styles";
 import Summary from "./Summary";
 
@@ -13,7 +13,7 @@ const RestaurantSummary = ({ restaurant, onPress }) => {
             picture={<Photo path={cover?.cardUrl} style={styles.cover} />}
             tags={<RestaurantStatus status={status} />}
             name={format.name(restaurant)}
-            details={[dotted(format.genres(genres.slice(0, 2)), formatPhone(phone)), address]}
+            details={[format.genres(genres), address, formatPhone(phone)]}
             onPress={onPress}
         />
     );

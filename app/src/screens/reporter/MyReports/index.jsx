@@ -6,12 +6,13 @@ import PagedList from "../../../components/molecules/PagedList/PagedList";
 import Screen from "../../../components/molecules/Screen/Screen";
 import { useOwnReports } from "../../../queries/reports";
 import { useReportDraft } from "../../../stores/reportDraft";
+import { useAccount } from "../../../stores/session";
 import DraftCard from "./DraftCard";
 import OwnReport from "./OwnReport";
 
 const MyReports = ({ navigation }) => {
     const { t } = useTranslation();
-    const draft = useReportDraft();
+    const draft = useReportDraft(useAccount());
     const write = () => navigation.navigate("ReportEditor");
     return (
         <Screen title={t("reports.mine")}>

@@ -28,13 +28,16 @@ const ReportForm = ({ subject }) => {
     const [discarding, setDiscarding] = useState(false);
     const { control } = form;
     const isHeld = gallery.uploads.length > 0;
+    const heldTitle = gallery.uploads.every(({ error }) => error)
+        ? "reports.mendPhotos"
+        : "reports.waitForPhotos";
 
     return (
         <FormPage
             form={form}
             guarded={false}
             button={{
-                title: t(isHeld ? "reports.waitForPhotos" : "reports.publish"),
+                title: t(isHeld ? heldTitle : "reports.publish"),
                 disabled: isHeld,
             }}
         >

@@ -9,7 +9,8 @@ import { usePhotoUploads } from "../../../hooks/usePhotoUploads";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { usePublishReport } from "../../../queries/reports";
 import { currentTime } from "../../../stores/clock";
-import { keepReportDraft, storedReportDraft } from "../../../stores/reportDraft";
+import { dropReportDraft, keepReportDraft, storedReportDraft } from "../../../stores/reportDraft";
+import { useAccount } from "../../../stores/session";
 import { showToast } from "../../../stores/toast";
 
 const schema = reportSchema(currentTime);
@@ -36,14 +37,15 @@ const isBegun = ({ title, body, photos }) => Boolean(title.trim() || body.trim()
 export const useReportForm = (subject) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const account = useAccount();
     const publish = usePublishReport();
-    const [defaultValues] = useState(() => storedReportDraft() ?? blankReport(subject));
+    const [defaultValues] = useState(() => storedReportDraft(account) ?? blankReport(subject));
 
     const form = useSchemaForm(schema, {
         defaultValues,
         onSubmit: async (report) => {
             await publish.mutateAsync({ ...report, photoUrls: photos.map(({ url }) => url) });
-            keepReportDraft(undefined);
+            dropReportDraft(account);
             showToast(t("reports.published"));
             if (navigation.isFocused()) navigation.goBack();
         },
@@ -56,9 +58,9 @@ export const useReportForm = (subject) => {
             subscribe({
                 formState: { values: true },
                 callback: ({ values }) =>
-                    keepReportDraft(isBegun(values) ? { ...values } : undefined),
+                    keepReportDraft(account, isBegun(values) ? { ...values } : undefined),
             }),
-        [subscribe],
+        [subscribe, account],
     );
 
     const { uploads, pick, canPick } = usePhotoUploads({
