@@ -22,9 +22,6 @@ CREATE VIRTUAL TABLE adminSearch USING fts5 (
     tokens, text UNINDEXED, detail = none, columnsize = 0, tokenize = ascii, prefix = '1 2'
 );
 
--- A deleted account's name and address leave the index at once, not at some later merge.
-INSERT INTO adminSearch (adminSearch, rank) VALUES ('secure-delete', 1);
-
 CREATE VIEW adminShelve (shelf, id, fields) AS SELECT NULL, NULL, NULL;
 
 CREATE TRIGGER adminShelves INSTEAD OF INSERT ON adminShelve BEGIN
@@ -38,9 +35,16 @@ CREATE TRIGGER adminSeesNewUser AFTER INSERT ON users BEGIN
     INSERT INTO adminShelve
     VALUES (0, new.id, json_array(new.displayName, new.authSubject, new.phone));
 END;
-CREATE TRIGGER adminSeesChangedUser AFTER UPDATE OF displayName, authSubject, phone ON users BEGIN
+-- An account's former name and address leave the index at once, not at some later merge. That
+-- takes time in step with the size of the index, so nothing else pays for it.
+CREATE TRIGGER adminSeesChangedUser AFTER UPDATE OF displayName, authSubject, phone ON users
+WHEN (new.displayName, new.authSubject, new.phone)
+    IS NOT (old.displayName, old.authSubject, old.phone)
+BEGIN
+    INSERT INTO adminSearch (adminSearch, rank) VALUES ('secure-delete', 1);
     INSERT INTO adminShelve
     VALUES (0, new.id, json_array(new.displayName, new.authSubject, new.phone));
+    INSERT INTO adminSearch (adminSearch, rank) VALUES ('secure-delete', 0);
 END;
 
 CREATE TRIGGER adminSeesNewRestaurant AFTER INSERT ON restaurants BEGIN

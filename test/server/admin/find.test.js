@@ -39,7 +39,11 @@ test("an account is found by name, email or phone, until it is deleted", async (
     assert.deepEqual(await find("users", { q: aoi.displayName }), []);
     assert.doesNotMatch(JSON.stringify(await find("users")), /scrypt/);
 
+    const blocks = db.prepare("SELECT block FROM adminSearch_data").pluck();
+    const isIndexed = () => Buffer.concat(blocks.all()).includes("田葵");
+    assert.equal(isIndexed(), true);
     await ok("DELETE /me", { as: aoi, body: { password: PASSWORD } });
+    assert.equal(isIndexed(), false);
     assert.deepEqual(each(await find("users"), "id"), [admin.id]);
     assert.equal((await call(`GET /admin/users/${aoi.id}`, { as: admin })).status, 404);
     assert.doesNotMatch(JSON.stringify(db.prepare("SELECT * FROM adminSearch").all()), /aoi|山田/);

@@ -35,7 +35,11 @@ const startWatching = (test) => {
     const office = startOffice(test);
     const { given, db, clock, call } = office;
     const diner = given.user();
-    const answer = async (line) => [line, (await call(line, { as: diner })).body];
+    const answer = async (line) => {
+        // An offline record's name changes with each write, so only its content is compared.
+        const { records = {}, ...body } = (await call(line, { as: diner })).body;
+        return [line, { ...body, records: Object.values(records) }];
+    };
     return {
         ...office,
         diner,
