@@ -61,7 +61,6 @@ export const en = {
         new: "New restaurant",
         addFirst: "Add your restaurant",
         add: "Add a restaurant",
-        more: "Show more",
         delete: "Delete this draft",
         deleteTitle: "Delete “{{name}}”?",
         deleteMessage: "Its hours, photos, slots, courses and coupons go with it.",

@@ -61,7 +61,6 @@ export const ja = {
         new: "店舗の新規登録",
         addFirst: "お店を登録する",
         add: "店舗を追加",
-        more: "さらに表示",
         delete: "この下書きを削除",
         deleteTitle: "「{{name}}」を削除しますか？",
         deleteMessage: "営業時間・写真・予約枠・コース・クーポンも削除されます。",

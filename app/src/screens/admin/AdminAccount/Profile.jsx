@@ -9,7 +9,7 @@ import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
 import { useFormat } from "../../../utils/useFormat";
 import { WORK } from "../../guest/Account/RoleWork";
 import AccountSummary from "../moderating/AccountSummary";
-import DecisionButtons from "../moderating/DecisionButtons";
+import ApplicantDecisions from "../moderating/ApplicantDecisions";
 
 const Profile = ({ user, onRefresh }) => {
     const { t } = useTranslation();
@@ -20,15 +20,7 @@ const Profile = ({ user, onRefresh }) => {
         <Page onRefresh={onRefresh}>
             <Card barred>
                 <AccountSummary user={user} />
-                {roleStatus === "pending" && !suspendedAt && (
-                    <DecisionButtons
-                        kind="users"
-                        record={user}
-                        name={user.displayName}
-                        decisions={["reject", "approve"]}
-                        small
-                    />
-                )}
+                {roleStatus === "pending" && !suspendedAt && <ApplicantDecisions user={user} />}
             </Card>
             {!!suspendedAt && (
                 <Notice

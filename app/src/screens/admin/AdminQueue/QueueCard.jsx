@@ -6,7 +6,7 @@ import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
 import { dotted, useFormat } from "../../../utils/useFormat";
 import AccountSummary from "../moderating/AccountSummary";
-import DecisionButtons from "../moderating/DecisionButtons";
+import ApplicantDecisions from "../moderating/ApplicantDecisions";
 import RestaurantDecisions from "../moderating/RestaurantDecisions";
 import RestaurantNotices from "../moderating/RestaurantNotices";
 import RestaurantSummary from "../moderating/RestaurantSummary";
@@ -55,13 +55,7 @@ const QueueCard = ({ entry: { kind, since, user, restaurant } }) => {
                         kind === "manager" && !restaurant && t("admin.noRestaurant"),
                     )}
                 </Text>
-                <DecisionButtons
-                    kind="users"
-                    record={user}
-                    name={user.displayName}
-                    decisions={["reject", "approve"]}
-                    small
-                />
+                <ApplicantDecisions user={user} />
             </Stack>
         </SectionCard>
     );

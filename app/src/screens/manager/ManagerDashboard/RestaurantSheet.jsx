@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/atoms/Button/Button";
 import Stack from "../../../components/atoms/Stack/Stack";
 import ChoiceRow from "../../../components/molecules/ChoiceRow/ChoiceRow";
+import MoreButton from "../../../components/molecules/MoreButton/MoreButton";
 import QueryView from "../../../components/molecules/QueryView/QueryView";
 import Sheet from "../../../components/molecules/Sheet/Sheet";
 import { dotted, useFormat } from "../../../utils/useFormat";
@@ -44,15 +45,7 @@ const RestaurantSheet = ({ listings, chosenId, onChoose, onAdd, onClose }) => {
                     </Stack>
                 )}
             </QueryView>
-            {listings.hasNextPage && (
-                <Button
-                    kind="plain"
-                    small
-                    title={t("editors.restaurants.more")}
-                    busy={listings.isFetchingNextPage}
-                    onPress={listings.fetchNextPage}
-                />
-            )}
+            <MoreButton query={listings} />
         </Sheet>
     );
 };

@@ -1,9 +1,9 @@
 import { keepPreviousData } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import Button from "../../../components/atoms/Button/Button";
 import Skeleton from "../../../components/atoms/Skeleton/Skeleton";
 import Stack from "../../../components/atoms/Stack/Stack";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
+import MoreButton from "../../../components/molecules/MoreButton/MoreButton";
 import QueryView from "../../../components/molecules/QueryView/QueryView";
 import SearchField from "../../../components/molecules/SearchField/SearchField";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
@@ -42,15 +42,7 @@ const RestaurantSheet = ({ onChoose, onClose }) => {
                         )
                     }
                 </QueryView>
-                {results.hasNextPage && (
-                    <Button
-                        kind="plain"
-                        small
-                        title={t("reports.more")}
-                        busy={results.isFetchingNextPage}
-                        onPress={results.fetchNextPage}
-                    />
-                )}
+                <MoreButton query={results} />
             </Stack>
         </Sheet>
     );
