@@ -12,18 +12,20 @@ const LONGEST_WAIT = 8000;
 const JITTER_METERS = 30;
 
 // Gives { position } or { reason }.
-const findPosition = (location) =>
+const findPosition = (location, options) =>
     new Promise((resolve) => {
         const deadline = setTimeout(resolve, LONGEST_WAIT, { reason: "noFix" });
         location
-            .position()
+            .position(options)
             .then((position) => resolve(isInJapan(position) ? { position } : { reason: "abroad" }))
             .catch(() => resolve({ reason: "off" }))
             .finally(() => clearTimeout(deadline));
     });
 
 export const askPosition = async (location) =>
-    (await location.askPermission()) ? findPosition(location) : { reason: "denied" };
+    (await location.askPermission())
+        ? findPosition(location, { mayPrompt: true })
+        : { reason: "denied" };
 
 const moveTo = (position) => {
     const spot = currentSpot();
@@ -59,7 +61,7 @@ export const useFollowDiner = () => {
         useCallback(() => {
             const follow = async () => {
                 if (!followsDiner() || !(await location.isAllowed())) return;
-                const { position } = await findPosition(location);
+                const { position } = await findPosition(location, { mayPrompt: false });
                 if (position && followsDiner()) moveTo(position);
             };
             follow();

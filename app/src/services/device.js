@@ -20,8 +20,8 @@ import { createContext, use } from "react";
  * @typedef {object} LocationService
  * @property {() => Promise<boolean>} isAllowed Never prompts.
  * @property {() => Promise<boolean>} askPermission
- * @property {() => Promise<{lat: number, lng: number}>} position Rejects when location is
- *     switched off, and may never settle without a fix.
+ * @property {(options: {mayPrompt: boolean}) => Promise<{lat: number, lng: number}>} position
+ *     Rejects when location is switched off, and may never settle without a fix.
  */
 export const DeviceContext = createContext(null);
 
