@@ -31,6 +31,16 @@ const importDirections = [
     { target: "./server/features/*/*.js", from: "./server/features/*/routes.js" },
 ];
 
+// Node and Chromium have these, so no test would notice that phones do not.
+const missingFromHermes = [
+    { property: "toSorted" },
+    { property: "groupBy" },
+    { property: "toArray" },
+    { property: "formatRange" },
+    { object: "Array", property: "fromAsync" },
+    { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
+].map((use) => ({ ...use, message: "Hermes, the phones' engine, lacks it." }));
+
 export default defineConfig([
     globalIgnores(["**/dist", "**/.expo", "**/.cache", "test-results", "app/android", "app/ios"]),
     expo,
@@ -51,6 +61,10 @@ export default defineConfig([
     {
         ignores: ["app/src/**", "app/device/**", "domain/**"],
         languageOptions: { globals: globals.node },
+    },
+    {
+        files: ["app/**/*.js?(x)", "domain/**/*.js"],
+        rules: { "no-restricted-properties": ["error", ...missingFromHermes] },
     },
     // The generators install their own packages, and only when someone runs them.
     { files: ["tools/**"], rules: { "import/no-unresolved": "off" } },
