@@ -51,6 +51,11 @@ export const buildServer = ({
         maxAge: 7200,
     });
     app.register(helmet, { crossOriginResourcePolicy: { policy: "cross-origin" } });
+    // Or iOS would write answers, tokens among them, to a cache that outlives signing out.
+    app.addHook("onRequest", (request, reply, done) => {
+        reply.header("cache-control", "no-store");
+        done();
+    });
     for (const plugin of PLUGINS) app.register(plugin);
     beforeRoutes?.(app);
 
