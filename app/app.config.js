@@ -45,6 +45,8 @@ export default {
     scheme: "soraseki",
     version: "1.0.0",
     platforms: ["ios", "android"],
+    // iPads, and tablets from Android 16 on, still turn.
+    orientation: "portrait",
     userInterfaceStyle: "light",
     icon: "./src/assets/icon.png",
     locales: { en: localeOf(REASONS.en), ja: localeOf(REASONS.ja) },

@@ -3,6 +3,7 @@ import {
     NavigationContainer,
     useNavigationContainerRef,
 } from "@react-navigation/native";
+import { hide as hideSplash } from "expo-splash-screen";
 import { useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import Crash from "../screens/guest/Crash";
@@ -33,10 +34,17 @@ const Navigation = () => {
     };
 
     return (
-        <ErrorBoundary FallbackComponent={Crash} onReset={() => setHasCrashed(true)}>
+        <ErrorBoundary
+            FallbackComponent={Crash}
+            onError={hideSplash}
+            onReset={() => setHasCrashed(true)}
+        >
             <NavigationContainer
                 ref={container}
-                onReady={welcomeOnce}
+                onReady={() => {
+                    welcomeOnce();
+                    hideSplash();
+                }}
                 theme={theme}
                 linking={linking}
                 // After a crash the app starts at Home, not at the link that may have caused it.

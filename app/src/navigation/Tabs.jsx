@@ -23,6 +23,8 @@ const Tabs = () => {
         tabBarBadgeStyle: { backgroundColor: palette.danger, fontFamily: fonts.bold, fontSize: 11 },
         tabBarActiveTintColor: palette.action,
         tabBarInactiveTintColor: palette.muted,
+        // As on iOS by default. Five scaled labels would be cut off, in height and in width.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: {
             fontFamily: fonts.bold,

@@ -28,6 +28,8 @@ const Photo = ({ path, label = "", style, ...props }) => {
         <Image
             source={apiUrl + path}
             recyclingKey={path}
+            cachePolicy="memory-disk"
+            accessible={label !== ""}
             accessibilityLabel={label}
             onError={() => setFailedPath(path)}
             style={[styles.photo, style]}

@@ -1,3 +1,4 @@
+import { useAnnouncement } from "../../../utils/useAnnouncement";
 import { palette, tints } from "../../../theme";
 import Button from "../../atoms/Button/Button";
 import Icon from "../../atoms/Icon/Icon";
@@ -13,26 +14,29 @@ const ICONS = {
     danger: "alert-circle",
 };
 
-const Notice = ({ tone = "action", icon = ICONS[tone], title, message, action, style }) => (
-    <Row
-        role={tone === "danger" ? "alert" : undefined}
-        style={[
-            styles.notice,
-            { backgroundColor: tints[tone], borderColor: `${palette[tone]}33` },
-            style,
-        ]}
-    >
-        <Icon name={icon} tone={tone} />
-        <Stack gap={0} fill style={styles.words}>
-            {!!title && (
-                <Text variant="strong" tone={tone}>
-                    {title}
-                </Text>
-            )}
-            {!!message && <Text style={styles.message}>{message}</Text>}
-        </Stack>
-        {action && <Button kind="plain" small style={styles.action} {...action} />}
-    </Row>
-);
+const Notice = ({ tone = "action", icon = ICONS[tone], title, message, action, style }) => {
+    useAnnouncement(tone === "danger" && (title || message));
+    return (
+        <Row
+            role={tone === "danger" ? "alert" : undefined}
+            style={[
+                styles.notice,
+                { backgroundColor: tints[tone], borderColor: `${palette[tone]}33` },
+                style,
+            ]}
+        >
+            <Icon name={icon} tone={tone} />
+            <Stack gap={0} fill style={styles.words}>
+                {!!title && (
+                    <Text variant="strong" tone={tone}>
+                        {title}
+                    </Text>
+                )}
+                {!!message && <Text style={styles.message}>{message}</Text>}
+            </Stack>
+            {action && <Button kind="plain" small style={styles.action} {...action} />}
+        </Row>
+    );
+};
 
 export default Notice;
