@@ -5,7 +5,8 @@ import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { PaperProvider } from "react-native-paper";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { OnTopContext } from "./components/molecules/ModalLayer/ModalLayer";
 import Navigation from "./navigation/Navigation";
 import ToastHost from "./navigation/ToastHost";
 import { queryClient } from "./queries/queryClient";
@@ -29,14 +30,16 @@ export const createApp = (device) => {
         if (!ready) return null;
 
         return (
-            <GestureHandlerRootView onLayout={() => SplashScreen.hide()}>
-                <SafeAreaProvider>
+            <GestureHandlerRootView>
+                <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                     <KeyboardProvider>
                         <DeviceContext value={device}>
                             <QueryClientProvider client={queryClient}>
                                 <PaperProvider theme={paperTheme}>
                                     <StatusBar style="light" />
-                                    <Navigation />
+                                    <OnTopContext value={<ToastHost />}>
+                                        <Navigation />
+                                    </OnTopContext>
                                     <ToastHost />
                                 </PaperProvider>
                             </QueryClientProvider>

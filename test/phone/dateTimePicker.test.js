@@ -1,4 +1,5 @@
 import { expect, jest, test } from "@jest/globals";
+import { NavigationContainer } from "@react-navigation/native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import DateTimePicker from "../../app/device/DateTimePicker";
@@ -17,7 +18,9 @@ test.each([
     ["time", "19:00", "2000-01-01T10:00:00.000Z", "01:30"],
 ])("the native %s picker works in Japan time", async (mode, value, shown, picked) => {
     const [onPick, onClose] = [jest.fn(), jest.fn()];
-    render(<DateTimePicker {...{ mode, value, onPick, onClose }} title="When" />);
+    render(<DateTimePicker {...{ mode, value, onPick, onClose }} title="When" />, {
+        wrapper: NavigationContainer,
+    });
     const [options] = mockShown.mock.lastCall;
     expect([options.value.toISOString(), options.timeZoneName]).toEqual([shown, "Asia/Tokyo"]);
 

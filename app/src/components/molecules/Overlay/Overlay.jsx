@@ -1,21 +1,14 @@
-import { Modal, Pressable, StyleSheet } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import ModalLayer from "../ModalLayer/ModalLayer";
 import { styles } from "./styles";
 
 // Dims the screen behind a sheet or a dialog. A tap outside, or Android's back button, closes it.
-const Overlay = ({ visible = true, label, onClose, style, children }) => {
+const Overlay = ({ visible, label, onClose, style, children }) => {
     const paddingTop = useSafeAreaInsets().top + 24;
     return (
-        <Modal
-            visible={visible}
-            transparent
-            animationType="fade"
-            statusBarTranslucent
-            navigationBarTranslucent
-            aria-label={label}
-            onRequestClose={onClose}
-        >
+        <ModalLayer visible={visible} label={label} onClose={onClose}>
             <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop }, style]}>
                 <Pressable
                     accessible={false}
@@ -25,7 +18,7 @@ const Overlay = ({ visible = true, label, onClose, style, children }) => {
                 />
                 {children}
             </KeyboardAvoidingView>
-        </Modal>
+        </ModalLayer>
     );
 };
 

@@ -1,11 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useDevice } from "../../../services/device";
 import { useLayout } from "../../../theme";
 import Photo from "../../atoms/Photo/Photo";
+import ModalLayer from "../ModalLayer/ModalLayer";
 import { styles } from "./styles";
 import { usePhotoGestures } from "./usePhotoGestures";
 import ViewerControls from "./ViewerControls";
@@ -53,14 +54,7 @@ const PhotoViewer = ({ photos, first, onClose }) => {
     );
 
     return (
-        <Modal
-            transparent
-            animationType="fade"
-            statusBarTranslucent
-            navigationBarTranslucent
-            aria-label={t("restaurant.photos.title")}
-            onRequestClose={onClose}
-        >
+        <ModalLayer label={t("restaurant.photos.title")} onClose={onClose}>
             <GestureHandlerRootView style={styles.viewer}>
                 <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
                 <GestureDetector gesture={gesture}>
@@ -81,7 +75,7 @@ const PhotoViewer = ({ photos, first, onClose }) => {
                     onRetry={failed.includes(photos[index].url) && retry}
                 />
             </GestureHandlerRootView>
-        </Modal>
+        </ModalLayer>
     );
 };
 

@@ -1,8 +1,7 @@
-import { useIsFocused } from "@react-navigation/native";
 import { answerDeadline, cancelDeadline, startsClash } from "@soraseki/domain/bookingTerms.js";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { KeyboardEvents } from "react-native-keyboard-controller";
 import BookingFacts from "../../../components/molecules/BookingFacts/BookingFacts";
 import CancelTerms from "../../../components/molecules/CancelTerms/CancelTerms";
 import ErrorNotice from "../../../components/molecules/ErrorNotice/ErrorNotice";
@@ -18,10 +17,11 @@ import { useHeldBookings } from "./useHeldBookings";
 import { useReview } from "./useReview";
 
 // The phone field comes last, which is the part of the sheet that the keyboard takes.
+// React Native's own events watch Android's main window, not a modal's.
 const useEndAboveKeyboard = () => {
     const scroll = useRef(null);
     useEffect(() => {
-        const listener = Keyboard.addListener("keyboardDidShow", () =>
+        const listener = KeyboardEvents.addListener("keyboardDidShow", () =>
             scroll.current?.scrollToEnd(),
         );
         return () => listener.remove();
@@ -62,9 +62,7 @@ const Review = ({ restaurant, draft, slotsQuery, book, onMove, onClose }) => {
     );
 
     return (
-        // Hidden, not closed, while sign-in covers the screen after a 401.
         <Sheet
-            visible={useIsFocused()}
             title={t("booking.review")}
             footer={footer}
             scrollRef={scrollRef}

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { LIMITS } from "@soraseki/domain/limits.js";
 import { declineSchema, restaurantCancelSchema } from "@soraseki/domain/schemas/bookings.js";
 import { useTranslation } from "react-i18next";
@@ -29,7 +28,6 @@ const ChangeDialog = ({ booking: { id, start, guest, partySize }, change, onClos
     });
     return (
         <ConfirmDialog
-            visible={useIsFocused()}
             danger
             icon={icon}
             title={t(`incoming.${change}.question`)}

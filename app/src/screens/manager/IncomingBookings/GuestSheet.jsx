@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { bookingAt } from "@soraseki/domain/bookingStatus.js";
 import { formatPhone } from "@soraseki/domain/phone.js";
 import { useTranslation } from "react-i18next";
@@ -71,7 +70,7 @@ const GuestSheet = ({ id, listed, onAsk, onClose, children }) => {
     const now = useNow();
     const { data = listed, error, refetch } = useGuestBooking(id);
     return (
-        <Sheet visible={useIsFocused()} title={t("incoming.details")} onClose={onClose}>
+        <Sheet title={t("incoming.details")} onClose={onClose}>
             <QueryView query={{ data, error, refetch }} loading={<LoadingCards count={1} />}>
                 {(booking) => <GuestDetails booking={bookingAt(booking, now)} onAsk={onAsk} />}
             </QueryView>
