@@ -9,12 +9,14 @@ import { useCall } from "./useCall";
 
 const wordsFor = ({ status }) => `booking.${status === "requested" ? "withdraw" : "cancel"}`;
 
+export const useIsTooLateToCancel = (booking) =>
+    useNow((now) => whyNotAllowed("dinerCancel", booking, now) !== null);
+
 // How a diner gets out of a booking: by cancelling or, once it is too late for that, by calling.
-// `buttonFor(booking)` gives a Button's props, and `dialog` a ConfirmDialog's.
+// `buttonFor(booking, isTooLate)` gives a Button's props, and `dialog` a ConfirmDialog's.
 export const useWayOut = () => {
     const { t } = useTranslation();
     const format = useFormat();
-    const now = useNow();
     const call = useCall();
     const cancel = useCancelBooking();
     const [leaving, setLeaving] = useState(null);
@@ -24,8 +26,8 @@ export const useWayOut = () => {
         cancel.reset();
     };
 
-    const buttonFor = (booking) =>
-        whyNotAllowed("dinerCancel", booking, now)
+    const buttonFor = (booking, isTooLate) =>
+        isTooLate
             ? {
                   kind: "outline",
                   icon: "call-outline",

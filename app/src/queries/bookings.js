@@ -14,15 +14,16 @@ const keyOf = (id) => [...BOOKINGS, "one", id];
 const remember = (booking) => queryClient.setQueryData(keyOf(booking.id), booking);
 
 // `when` is "upcoming" or "past". Each booking listed then opens without a wait.
-export const useBookings = (when) =>
+export const useBookings = (when, options) =>
     useOfflineCopy(
-        useAccountPages(
-            paged([...BOOKINGS, when], async (request) => {
+        useAccountPages({
+            ...paged([...BOOKINGS, when], async (request) => {
                 const page = await api.fetchBookings({ when, ...request });
                 page.items.forEach(remember);
                 return page;
             }),
-        ),
+            ...options,
+        }),
         keptBookings,
         when,
     );

@@ -1,14 +1,11 @@
 import { LIMITS } from "@soraseki/domain/limits.js";
 import { useMutation } from "@tanstack/react-query";
 import * as api from "../api/incoming";
-import { paged } from "./paged";
+import { paged, REFRESH_PER_PAGE } from "./paged";
 import { queryClient } from "./queryClient";
 import { ACCOUNT, useAccountPages, useAccountQuery } from "./session";
 
 const LISTS = [ACCOUNT, "incoming"];
-
-// Each page costs a request to refresh, so a list scrolled far down is refreshed less often.
-const REFRESH_PER_PAGE = 10_000;
 
 // An answered card stays for a moment, or a double tap would answer the one that takes its place.
 const LINGER = 900;

@@ -1,4 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
+import { matchQuery, useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import * as api from "../api/notifications";
 import { usePushLog } from "../stores/pushLog";
@@ -7,22 +7,31 @@ import { queryClient } from "./queryClient";
 import { ACCOUNT, useAccountPages, useAccountQuery } from "./session";
 
 const NOTIFICATIONS = [ACCOUNT, "notifications"];
+const NEWS = [...NOTIFICATIONS, "news"];
 
 // The notifications that this phone has not yet shown, and the count of all unread ones.
 export const useNews = (options) =>
     useAccountQuery({
-        queryKey: [...NOTIFICATIONS, "news"],
-        queryFn: ({ signal }) =>
-            api.fetchNotifications({ after: usePushLog.getState().shownUpTo, signal }),
+        queryKey: NEWS,
+        queryFn: ({ signal }) => {
+            const after = usePushLog.getState().shownUpTo;
+            // At first, the newest is enough to tell where the news will start.
+            return api.fetchNotifications({ after, limit: after === null ? 1 : undefined, signal });
+        },
         ...options,
     });
 
 // A booking has changed, and with it perhaps the lists, the inbox and the points.
-export const refreshAfterNews = () => queryClient.invalidateQueries({ queryKey: [ACCOUNT] });
+export const refreshAfterNews = () =>
+    queryClient.invalidateQueries({
+        queryKey: [ACCOUNT],
+        predicate: (query) => !matchQuery({ queryKey: NEWS }, query),
+    });
 
 const countOf = ({ unreadCount }) => unreadCount;
 
-export const useUnreadCount = () => useNews({ select: countOf }).data ?? 0;
+// The news is polled from the root, so a badge that appears need not ask.
+export const useUnreadCount = () => useNews({ select: countOf, refetchOnMount: false }).data ?? 0;
 
 export const useInbox = () => {
     const { i18n } = useTranslation();

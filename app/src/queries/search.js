@@ -15,8 +15,8 @@ const steady = { placeholderData: keepPreviousData };
 // Seats sell, so a list that was left is not shown again from memory.
 const fresh = { gcTime: 0 };
 
-export const useHome = (viewpoint) =>
-    useQuery({ ...asking("home", api.fetchHome, viewpoint), ...steady });
+export const useHome = (viewpoint, options) =>
+    useQuery({ ...asking("home", api.fetchHome, viewpoint), ...steady, ...options });
 
 export const useResults = (query, options) =>
     useInfiniteQuery({

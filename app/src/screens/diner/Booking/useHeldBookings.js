@@ -4,5 +4,7 @@ import { useNow } from "../../../stores/clock";
 
 export const useHeldBookings = () => {
     const now = useNow();
-    return useBookings("upcoming").data?.items.filter((booking) => isUpcoming(booking, now)) ?? [];
+    // The root watches this list, and refreshes it at any news of a booking.
+    const { data } = useBookings("upcoming", { refetchOnMount: false });
+    return data?.items.filter((booking) => isUpcoming(booking, now)) ?? [];
 };

@@ -9,7 +9,7 @@ import BookingTicket from "../../../components/molecules/BookingTicket/BookingTi
 import ConfirmDialog from "../../../components/molecules/ConfirmDialog/ConfirmDialog";
 import Page from "../../../components/molecules/Page/Page";
 import { useCall } from "../../../hooks/useCall";
-import { useWayOut } from "../../../hooks/useWayOut";
+import { useIsTooLateToCancel, useWayOut } from "../../../hooks/useWayOut";
 import { useNow } from "../../../stores/clock";
 
 const Details = ({ stored }) => {
@@ -20,7 +20,7 @@ const Details = ({ stored }) => {
     const { buttonFor, dialog } = useWayOut();
     const booking = bookingAt(stored, now);
     const { restaurant, restaurantId, partySize } = booking;
-    const wayOut = buttonFor(booking);
+    const wayOut = buttonFor(booking, useIsTooLateToCancel(booking));
     const bookAgain = restaurant.status === "live" && restaurant.onlineBooking && (
         <Button
             title={t("booking.bookAgain")}

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { bookingAt, isUpcoming } from "@soraseki/domain/bookingStatus.js";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/atoms/Button/Button";
 import Card from "../../../components/atoms/Card/Card";
@@ -8,17 +9,22 @@ import Stack from "../../../components/atoms/Stack/Stack";
 import Text from "../../../components/atoms/Text/Text";
 import Touchable from "../../../components/atoms/Touchable/Touchable";
 import StatusPill from "../../../components/molecules/StatusPill/StatusPill";
+import { useIsTooLateToCancel } from "../../../hooks/useWayOut";
+import { useNow } from "../../../stores/clock";
 import { dotted, useFormat } from "../../../utils/useFormat";
 import { useVisitTime } from "../../../utils/useVisitTime";
 import { styles } from "./styles";
 
-// Only an upcoming booking has a `wayOut`, and with it a row of buttons.
-const BookingCard = ({ booking, wayOut }) => {
+// Only an upcoming booking has a way out, and with it a row of buttons.
+const BookingCard = ({ booking, wayOutOf }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const format = useFormat();
     const visitTime = useVisitTime();
     const { id: bookingId, restaurantId, restaurant, course, coupon } = booking;
+    const status = useNow((now) => bookingAt(booking, now).status);
+    const isTooLate = useIsTooLateToCancel(booking);
+    const wayOut = useNow((now) => isUpcoming(booking, now)) && wayOutOf(booking, isTooLate);
     const small = { kind: "outline", small: true, style: styles.button };
     return (
         <Card>
@@ -27,7 +33,7 @@ const BookingCard = ({ booking, wayOut }) => {
                     <Photo path={restaurant.cover?.cardUrl} style={styles.photo} />
                     <Stack gap={1} fill>
                         <Row spread wrap gap={2}>
-                            <StatusPill status={booking.status} />
+                            <StatusPill status={status} />
                             <Text variant="caption">{booking.reference}</Text>
                         </Row>
                         <Text variant="title" numberOfLines={2}>

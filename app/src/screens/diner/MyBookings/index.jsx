@@ -1,4 +1,3 @@
-import { bookingAt, isUpcoming } from "@soraseki/domain/bookingStatus.js";
 import { useTranslation } from "react-i18next";
 import ConfirmDialog from "../../../components/molecules/ConfirmDialog/ConfirmDialog";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
@@ -11,14 +10,12 @@ import { useRefreshOnReturn } from "../../../hooks/useRefreshOnReturn";
 import { useWayOut } from "../../../hooks/useWayOut";
 import { useBookings } from "../../../queries/bookings";
 import { useUnreadCount } from "../../../queries/notifications";
-import { useNow } from "../../../stores/clock";
 import BookingCard from "./BookingCard";
 
 const LISTS = ["upcoming", "past"];
 
 const MyBookings = ({ navigation, route: { params } }) => {
     const { t } = useTranslation();
-    const now = useNow();
     const when = params?.when === "past" ? "past" : "upcoming";
     const bookings = useBookings(when);
     const unreadCount = useUnreadCount();
@@ -39,12 +36,7 @@ const MyBookings = ({ navigation, route: { params } }) => {
             <PagedList
                 key={when}
                 query={bookings}
-                renderItem={(booking) => (
-                    <BookingCard
-                        booking={bookingAt(booking, now)}
-                        wayOut={isUpcoming(booking, now) && buttonFor(booking)}
-                    />
-                )}
+                renderItem={(booking) => <BookingCard booking={booking} wayOutOf={buttonFor} />}
                 empty={
                     <EmptyState
                         icon="calendar-outline"

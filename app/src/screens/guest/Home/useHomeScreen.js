@@ -1,7 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useFollowDiner, useLocate } from "../../../hooks/useLocate";
-import { useRefreshOnReturn } from "../../../hooks/useRefreshOnReturn";
 import { useViewpoint } from "../../../hooks/useViewpoint";
 import { useHome } from "../../../queries/search";
 import { BOOK_NOW, currentSpot, followsDiner, startSearch } from "../../../stores/filters";
@@ -12,8 +11,7 @@ export const useHomeScreen = () => {
     const navigation = useNavigation();
     const { locate, locating } = useLocate();
     const [pressed, setPressed] = useState(null);
-    const home = useHome(useViewpoint());
-    useRefreshOnReturn(home);
+    const home = useHome(useViewpoint(), { enabled: useIsFocused() });
     useFollowDiner();
 
     const show = (filters) => {

@@ -1,7 +1,7 @@
+import { useIsFocused } from "@react-navigation/native";
 import LoadingCards from "../../../components/molecules/LoadingCards/LoadingCards";
 import PagedList from "../../../components/molecules/PagedList/PagedList";
 import RestaurantCard from "../../../components/molecules/RestaurantCard/RestaurantCard";
-import { useRefreshOnReturn } from "../../../hooks/useRefreshOnReturn";
 import { useRestaurantCards } from "../../../hooks/useRestaurantCards";
 import { useViewpoint } from "../../../hooks/useViewpoint";
 import { useResults } from "../../../queries/search";
@@ -15,9 +15,8 @@ const FEW = 3;
 const ResultList = () => {
     const filters = useFilters();
     const query = queryOf(filters, useViewpoint());
-    const results = useResults(query);
+    const results = useResults(query, { enabled: useIsFocused() });
     const cardOf = useRestaurantCards();
-    useRefreshOnReturn(results);
     const total = results.data?.total;
     // One match for a name is a success; one table for tonight is thin.
     const isThin = total > 0 && total <= FEW && !filters.q;
