@@ -2,6 +2,7 @@ import "@expo/metro-runtime";
 import { createApp } from "@soraseki/app/src/App";
 import { registerRootComponent } from "expo";
 import { enableScreens } from "react-native-screens";
+import "./coveredScreens.css";
 import Desk from "./desk/Desk";
 import * as standIns from "./standIns";
 

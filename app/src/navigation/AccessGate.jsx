@@ -1,10 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import Stack from "../components/atoms/Stack/Stack";
 import EmptyState from "../components/molecules/EmptyState/EmptyState";
 import Screen from "../components/molecules/Screen/Screen";
 import { useAccount, useUser } from "../stores/session";
 import { ROUTES, TAB_ICONS, TABS } from "./routes";
+
+// It keeps its size, since FlashList cannot cope with cards that have none.
+const HIDDEN = {
+    "aria-hidden": true,
+    inert: true,
+    style: [StyleSheet.absoluteFill, { opacity: 0, pointerEvents: "none" }],
+};
 
 // After a 401 the screen is only hidden, so that what was typed is there after signing in again.
 const AccessGate = ({ name, access, children }) => {
@@ -17,7 +25,7 @@ const AccessGate = ({ name, access, children }) => {
     return (
         <>
             {fits && (
-                <Stack key={account.id} gap={0} fill style={!user && { display: "none" }}>
+                <Stack key={account.id} gap={0} fill {...(!user && HIDDEN)}>
                     {children}
                 </Stack>
             )}
