@@ -31,6 +31,7 @@ const AndroidDialog = ({ onPick, onClose, ...choice }) => {
             }),
             is24Hour: true,
             onDismiss: onClose,
+            onError: onClose,
         }),
     );
     useEffect(() => {
