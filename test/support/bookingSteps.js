@@ -19,8 +19,11 @@ export const reviewAndSend = async (page, title = "Confirm") => {
 
 // Restarts the app with timers that `pollUntil` and `page.clock` can move on.
 export const withMovableClock = async (page) => {
+    const url = page.url();
+    // The app must not be running, and storing times, while its clock is swapped.
+    await page.goto("about:blank");
     await page.clock.install();
-    await page.reload();
+    await page.goto(url);
     return page;
 };
 
