@@ -44,7 +44,7 @@ export const ja = {
     lists: { spot: "この場所のお店", view: "このエリアのお店" },
     showMore: "もっと見る",
     closePreview: "プレビューを閉じる",
-    nothingHere: "この範囲に該当するお店はありません",
+    nothingHere: "この範囲では見つかりません",
     nearestIs: "いちばん近いお店は{{distance}}先です。",
     noneAnywhere: "全国で探しても、この条件のお店はありません。",
     showNearest: "最寄りへ移動",

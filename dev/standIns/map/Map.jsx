@@ -1,6 +1,5 @@
 import { palette } from "@soraseki/app/src/theme";
 import { map as createMap, polyline } from "leaflet";
-import "leaflet/dist/leaflet.css";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { phoneSettings } from "../phoneSettings";
 import "./map.css";
