@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import PlaceRow from "../../../components/molecules/PlaceRow/PlaceRow";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import { reaching, reachOf, usePlace } from "../../../stores/filters";
-import OneOf from "./OneOf";
-import { useFilterWords } from "./useFilterWords";
+import OneOf from "../../../components/molecules/OneOf/OneOf";
+import { useFilterWords } from "../../../hooks/useFilterWords";
 
 const AreaChoice = ({ filters, onChange, onLeave }) => {
     const { t } = useTranslation();

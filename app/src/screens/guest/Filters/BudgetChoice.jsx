@@ -1,7 +1,7 @@
 import { BUDGET_BANDS } from "@soraseki/domain/budget.js";
 import { useTranslation } from "react-i18next";
-import OneOf from "./OneOf";
-import { useFilterWords } from "./useFilterWords";
+import OneOf from "../../../components/molecules/OneOf/OneOf";
+import { useFilterWords } from "../../../hooks/useFilterWords";
 
 const BudgetChoice = ({ filters, onChange }) => {
     const { t } = useTranslation();

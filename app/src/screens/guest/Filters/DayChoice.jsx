@@ -8,7 +8,7 @@ import { useDevice } from "../../../services/device";
 import { useNow } from "../../../stores/clock";
 import { useFormat } from "../../../utils/useFormat";
 import { styles } from "./styles";
-import { useFilterWords } from "./useFilterWords";
+import { useFilterWords } from "../../../hooks/useFilterWords";
 
 const DAYS_SHOWN = 6;
 

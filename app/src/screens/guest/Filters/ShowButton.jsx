@@ -3,7 +3,7 @@ import Button from "../../../components/atoms/Button/Button";
 import { useViewpoint } from "../../../hooks/useViewpoint";
 import { useResultCount } from "../../../queries/search";
 import { queryOf } from "../../../stores/filters";
-import { useFilterWords } from "./useFilterWords";
+import { useFilterWords } from "../../../hooks/useFilterWords";
 
 // Counts what `filters` would find, as they change.
 const ShowButton = ({ filters, bounds, onPress }) => {

@@ -8,7 +8,7 @@ import { useDevice } from "../../../services/device";
 import { useNow } from "../../../stores/clock";
 import { dotted } from "../../../utils/useFormat";
 import { useIsAbroad } from "../../../utils/useIsAbroad";
-import OneOf from "./OneOf";
+import OneOf from "../../../components/molecules/OneOf/OneOf";
 
 const MEALTIMES = ["12:00", "13:00", "18:00", "19:00", "20:00", "21:00", "22:00", "00:00"];
 

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import Toggle from "../../../components/atoms/Toggle/Toggle";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
-import { TOGGLES } from "./useFilterWords";
+import { TOGGLES } from "../../../hooks/useFilterWords";
 
 const ICONS = {
     instant: "flash-outline",

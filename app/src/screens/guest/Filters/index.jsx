@@ -7,7 +7,7 @@ import Screen from "../../../components/molecules/Screen/Screen";
 import Section from "../../../components/molecules/Section/Section";
 import AreaChoice from "./AreaChoice";
 import BudgetChoice from "./BudgetChoice";
-import GenreChoice from "./GenreChoice";
+import GenreChoice from "../../../components/molecules/GenreChoice/GenreChoice";
 import PartyChoice from "./PartyChoice";
 import ShowButton from "./ShowButton";
 import ToggleChoices from "./ToggleChoices";

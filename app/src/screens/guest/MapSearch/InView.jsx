@@ -4,7 +4,7 @@ import Spinner from "../../../components/atoms/Spinner/Spinner";
 import ErrorNotice from "../../../components/molecules/ErrorNotice/ErrorNotice";
 import { useRefreshOnReturn } from "../../../hooks/useRefreshOnReturn";
 import { useResultCount } from "../../../queries/search";
-import { useFilterWords } from "../Filters/useFilterWords";
+import { useFilterWords } from "../../../hooks/useFilterWords";
 import NothingInView from "./NothingInView";
 import { styles } from "./styles";
 

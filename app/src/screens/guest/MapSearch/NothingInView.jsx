@@ -8,7 +8,7 @@ import { useViewpoint } from "../../../hooks/useViewpoint";
 import { useResultCount } from "../../../queries/search";
 import { queryOf, startSearch, useFilters } from "../../../stores/filters";
 import { useFormat } from "../../../utils/useFormat";
-import { TOGGLES } from "../Filters/useFilterWords";
+import { TOGGLES } from "../../../hooks/useFilterWords";
 
 const isNarrowed = (filters) =>
     filters.genres.length > 0 || ["q", "budget", "date", ...TOGGLES].some((name) => filters[name]);

@@ -8,7 +8,7 @@ import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
 import { useAlternatives } from "../../../queries/search";
 import { changeFilters, filterChangesOf } from "../../../stores/filters";
-import { useFilterWords } from "../Filters/useFilterWords";
+import { useFilterWords } from "../../../hooks/useFilterWords";
 import { styles } from "./styles";
 
 const ICONS = {

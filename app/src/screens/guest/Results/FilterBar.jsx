@@ -7,7 +7,7 @@ import Row from "../../../components/atoms/Row/Row";
 import Sheet from "../../../components/molecules/Sheet/Sheet";
 import { changeFilters, useFilters } from "../../../stores/filters";
 import ShowButton from "../Filters/ShowButton";
-import { TOGGLES, useFilterWords } from "../Filters/useFilterWords";
+import { TOGGLES, useFilterWords } from "../../../hooks/useFilterWords";
 import { styles } from "./styles";
 import { useSheetChips } from "./useSheetChips";
 

@@ -4,7 +4,7 @@ import Stack from "../../../components/atoms/Stack/Stack";
 import Text from "../../../components/atoms/Text/Text";
 import { isBookNow } from "../../../stores/filters";
 import { dotted } from "../../../utils/useFormat";
-import { TOGGLES, useFilterWords } from "../Filters/useFilterWords";
+import { TOGGLES, useFilterWords } from "../../../hooks/useFilterWords";
 import HoursZoneNotice from "./HoursZoneNotice";
 import SortButton from "./SortButton";
 

@@ -4,9 +4,9 @@ import { dotted } from "../../../utils/useFormat";
 import { usePlaceWords } from "../../../utils/usePlaceWords";
 import AreaChoice from "../Filters/AreaChoice";
 import BudgetChoice from "../Filters/BudgetChoice";
-import GenreChoice from "../Filters/GenreChoice";
+import GenreChoice from "../../../components/molecules/GenreChoice/GenreChoice";
 import PartyChoice from "../Filters/PartyChoice";
-import { useFilterWords } from "../Filters/useFilterWords";
+import { useFilterWords } from "../../../hooks/useFilterWords";
 import WhenChoice from "../Filters/WhenChoice";
 
 // The chips that open a sheet: each filter's name, its value if it has one, and its control.

@@ -5,7 +5,7 @@ import Section from "../../../components/molecules/Section/Section";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
 import { forgetSearches, keyOfEntry } from "../../../stores/recentSearches";
-import EntryRow from "./EntryRow";
+import EntryRow from "../../../components/molecules/EntryRow/EntryRow";
 import { useSearch } from "./useSearch";
 
 const Search = () => {

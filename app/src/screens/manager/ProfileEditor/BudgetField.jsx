@@ -2,8 +2,8 @@ import { BUDGET_BANDS } from "@soraseki/domain/budget.js";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Labelled from "../../../components/atoms/Labelled/Labelled";
-import OneOf from "../../guest/Filters/OneOf";
-import { useFilterWords } from "../../guest/Filters/useFilterWords";
+import OneOf from "../../../components/molecules/OneOf/OneOf";
+import { useFilterWords } from "../../../hooks/useFilterWords";
 
 const BudgetField = ({ control, name, label }) => {
     const { t } = useTranslation();

@@ -8,7 +8,7 @@ import Row from "../../../components/atoms/Row/Row";
 import Sheet from "../../../components/molecules/Sheet/Sheet";
 import { toggled } from "../../../utils/toggled";
 import { useFormat } from "../../../utils/useFormat";
-import GenreChoice from "../../guest/Filters/GenreChoice";
+import GenreChoice from "../../../components/molecules/GenreChoice/GenreChoice";
 import { styles } from "./styles";
 
 const GenresField = ({ control, name, label }) => {

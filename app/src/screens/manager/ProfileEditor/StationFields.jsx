@@ -5,7 +5,7 @@ import Input from "../../../components/atoms/Input/Input";
 import Labelled from "../../../components/atoms/Labelled/Labelled";
 import { useStationsNear } from "../../../queries/listings";
 import { useFormat } from "../../../utils/useFormat";
-import OneOf from "../../guest/Filters/OneOf";
+import OneOf from "../../../components/molecules/OneOf/OneOf";
 import Pair from "../editing/Pair";
 
 const identityOf = ({ name, lat, lng }) => `${name} ${lat} ${lng}`;

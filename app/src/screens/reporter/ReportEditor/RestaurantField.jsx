@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Labelled from "../../../components/atoms/Labelled/Labelled";
 import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
-import EntryRow from "../../guest/Search/EntryRow";
+import EntryRow from "../../../components/molecules/EntryRow/EntryRow";
 import RestaurantSheet from "./RestaurantSheet";
 import { styles } from "./styles";
 

@@ -10,7 +10,7 @@ import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import Sheet from "../../../components/molecules/Sheet/Sheet";
 import { useSearchText } from "../../../hooks/useSearchText";
 import { useResults } from "../../../queries/search";
-import EntryRow from "../../guest/Search/EntryRow";
+import EntryRow from "../../../components/molecules/EntryRow/EntryRow";
 import { styles } from "./styles";
 
 const RestaurantSheet = ({ onChoose, onClose }) => {

@@ -1,10 +1,9 @@
-import Chip from "../../../components/atoms/Chip/Chip";
-import Row from "../../../components/atoms/Row/Row";
-import { styles } from "./styles";
+import Chip from "../../atoms/Chip/Chip";
+import ChipGroup from "../../atoms/ChipGroup/ChipGroup";
 
 // Chips of which one is on. Children follow them in the same row.
 const OneOf = ({ label, options, value, titleOf, onPick, children }) => (
-    <Row wrap role="radiogroup" aria-label={label} style={styles.chips}>
+    <ChipGroup role="radiogroup" aria-label={label}>
         {options.map((option) => (
             <Chip
                 key={String(option)}
@@ -15,7 +14,7 @@ const OneOf = ({ label, options, value, titleOf, onPick, children }) => (
             />
         ))}
         {children}
-    </Row>
+    </ChipGroup>
 );
 
 export default OneOf;

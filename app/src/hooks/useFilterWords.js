@@ -1,7 +1,7 @@
 import { addDays, japanDate } from "@soraseki/domain/time.js";
 import { useTranslation } from "react-i18next";
-import { useNow } from "../../../stores/clock";
-import { useFormat } from "../../../utils/useFormat";
+import { useNow } from "../stores/clock";
+import { useFormat } from "../utils/useFormat";
 
 export const TOGGLES = ["instant", "openNow", "onlineBooking", "trending"];
 

@@ -1,6 +1,6 @@
-import Photo from "../../../components/atoms/Photo/Photo";
-import PlaceRow from "../../../components/molecules/PlaceRow/PlaceRow";
-import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
+import Photo from "../../atoms/Photo/Photo";
+import PlaceRow from "../PlaceRow/PlaceRow";
+import SettingsRow from "../SettingsRow/SettingsRow";
 import { dotted, useFormat } from "../../../utils/useFormat";
 import { styles } from "./styles";
 

@@ -1,16 +1,15 @@
 import { GENRE_SLUGS } from "@soraseki/domain/genres.js";
 import { useTranslation } from "react-i18next";
-import Chip from "../../../components/atoms/Chip/Chip";
-import Row from "../../../components/atoms/Row/Row";
+import Chip from "../../atoms/Chip/Chip";
+import ChipGroup from "../../atoms/ChipGroup/ChipGroup";
 import { toggled } from "../../../utils/toggled";
 import { useFormat } from "../../../utils/useFormat";
-import { styles } from "./styles";
 
 const GenreChoice = ({ filters: { genres }, required, onChange }) => {
     const { t } = useTranslation();
     const format = useFormat();
     return (
-        <Row wrap style={styles.chips}>
+        <ChipGroup>
             {!required && (
                 <Chip
                     role="checkbox"
@@ -28,7 +27,7 @@ const GenreChoice = ({ filters: { genres }, required, onChange }) => {
                     onPress={() => onChange({ genres: toggled(genres, genre) })}
                 />
             ))}
-        </Row>
+        </ChipGroup>
     );
 };
 
