@@ -1,12 +1,13 @@
-import { configureFonts, MD3LightTheme } from "react-native-paper";
+import { configureFonts, DefaultTheme } from "react-native-paper";
 import { palette } from "./palette";
 import { fonts } from "./type";
 
+// By its other name, MD3LightTheme, the default would bring all of Paper into the bundle.
 export const paperTheme = {
-    ...MD3LightTheme,
+    ...DefaultTheme,
     fonts: configureFonts({ config: { fontFamily: fonts.regular, letterSpacing: 0 } }),
     colors: {
-        ...MD3LightTheme.colors,
+        ...DefaultTheme.colors,
         primary: palette.action,
         error: palette.danger,
         background: palette.card,
