@@ -1,6 +1,7 @@
 import { everyDay } from "@soraseki/dev/demo/records.js";
 import { button, disconnect, expect, expectAccessible, test, text } from "../support/browser.js";
 import {
+    card,
     changeChip,
     checkbox,
     expectListed,
@@ -125,6 +126,25 @@ test("the list pages to its last restaurant, and sorts by budget", async ({ api,
     await button(page, "Sort by: Distance").click();
     await radio(page, /^Budget/).click();
     await expect.poll(async () => (await listedNames(page))[0]).toBe("Cheap");
+});
+
+test("far down a long list, Back from a restaurant returns to its card", async ({
+    api,
+    openApp,
+}) => {
+    const { manager } = api.given.restaurant({ name: "Farthest", ...kmNorth(0.5) });
+    for (let floor = 1; floor < 200; floor += 1) api.given.restaurant({ manager });
+    const page = await openApp("/results");
+    await text(page, "200 restaurants").hover();
+    await expect(async () => {
+        await page.mouse.wheel(0, 9000);
+        await expect(text(page, "Farthest")).toBeInViewport({ timeout: 100 });
+    }).toPass({ intervals: [0] });
+
+    await text(page, "Farthest").click();
+    await expect(page.getByRole("heading", { name: "Farthest" })).toBeVisible();
+    await button(page, "Back").click();
+    await expect(card(page, "Farthest")).toBeInViewport();
 });
 
 test("a phone on another clock is offered Japan time, once", async ({ api, openApp }) => {

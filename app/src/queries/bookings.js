@@ -1,10 +1,13 @@
 import { useMutation } from "@tanstack/react-query";
 import * as api from "../api/bookings";
+import { NOTIFICATIONS } from "./notifications";
 import { keptBooking, keptBookings } from "./offline/bookings";
 import { useOfflineCopy } from "./offline/useOfflineCopy";
 import { paged } from "./paged";
 import { queryClient } from "./queryClient";
+import { RESTAURANT } from "./restaurants";
 import { ACCOUNT, useAccountPages, useAccountQuery } from "./session";
+import { SLOTS } from "./slots";
 import { useOnceMutation } from "./useOnceMutation";
 
 const BOOKINGS = [ACCOUNT, "bookings"];
@@ -35,7 +38,10 @@ export const useBooking = (id) =>
         id,
     );
 
-export const useBook = () => useOnceMutation(api.createBooking, { onSuccess: remember });
+// A refusal may mean that the restaurant has changed its courses or coupons.
+const meta = { refreshes: [BOOKINGS, NOTIFICATIONS, RESTAURANT, SLOTS] };
+
+export const useBook = () => useOnceMutation(api.createBooking, { onSuccess: remember, meta });
 
 export const useCancelBooking = () =>
-    useMutation({ mutationFn: api.cancelBooking, onSuccess: remember });
+    useMutation({ mutationFn: api.cancelBooking, onSuccess: remember, meta });

@@ -6,7 +6,7 @@ import { paged } from "./paged";
 import { queryClient } from "./queryClient";
 import { ACCOUNT, useAccountPages, useAccountQuery } from "./session";
 
-const BOOKMARKS = [ACCOUNT, "bookmarks"];
+export const BOOKMARKS = [ACCOUNT, "bookmarks"];
 const SAVED_IDS = [...BOOKMARKS, "ids"];
 
 const keptList = ({ saved }) => ({ items: saved });

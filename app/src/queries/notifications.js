@@ -2,11 +2,12 @@ import { matchQuery, useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import * as api from "../api/notifications";
 import { usePushLog } from "../stores/pushLog";
+import { BOOKMARKS } from "./bookmarks";
 import { paged } from "./paged";
 import { queryClient } from "./queryClient";
 import { ACCOUNT, useAccountPages, useAccountQuery } from "./session";
 
-const NOTIFICATIONS = [ACCOUNT, "notifications"];
+export const NOTIFICATIONS = [ACCOUNT, "notifications"];
 const NEWS = [...NOTIFICATIONS, "news"];
 
 // The notifications that this phone has not yet shown, and the count of all unread ones.
@@ -25,7 +26,8 @@ export const useNews = (options) =>
 export const refreshAfterNews = () =>
     queryClient.invalidateQueries({
         queryKey: [ACCOUNT],
-        predicate: (query) => !matchQuery({ queryKey: NEWS }, query),
+        predicate: (query) =>
+            ![NEWS, BOOKMARKS].some((queryKey) => matchQuery({ queryKey }, query)),
     });
 
 const countOf = ({ unreadCount }) => unreadCount;

@@ -3,11 +3,13 @@ import { fetchRestaurant, fetchRestaurantReports } from "../api/restaurants";
 import { useOfflineCopy } from "./offline/useOfflineCopy";
 import { paged } from "./paged";
 
+export const RESTAURANT = ["restaurant"];
+
 const keptPage = ({ page }, id) => page(id);
 
 export const useRestaurant = (id) =>
     useOfflineCopy(
-        useQuery({ queryKey: ["restaurant", id], queryFn: () => fetchRestaurant(id) }),
+        useQuery({ queryKey: [...RESTAURANT, id], queryFn: () => fetchRestaurant(id) }),
         keptPage,
         id,
     );
@@ -17,7 +19,7 @@ const keptReports = ({ page }, id) => page(id) && { items: page(id).reports };
 export const useRestaurantReports = (id) =>
     useOfflineCopy(
         useInfiniteQuery(
-            paged(["restaurant", id, "reports"], (request) => fetchRestaurantReports(id, request)),
+            paged([...RESTAURANT, id, "reports"], (request) => fetchRestaurantReports(id, request)),
         ),
         keptReports,
         id,

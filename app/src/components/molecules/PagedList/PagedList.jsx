@@ -12,7 +12,7 @@ const idOf = ({ id }) => id;
 const PagedList = ({ query, renderItem, header, empty, loading, ...props }) => {
     const { columns } = useLayout();
     const paddingBottom = useBottomSpace();
-    const { hasNextPage, isFetchingNextPage, isError } = query;
+    const { hasNextPage, isFetchingNextPage } = query;
     return (
         <QueryView query={query} loading={loading}>
             {({ items }) => (
@@ -27,7 +27,7 @@ const PagedList = ({ query, renderItem, header, empty, loading, ...props }) => {
                         ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
                         ListEmptyComponent={empty}
                         ListFooterComponent={
-                            hasNextPage && !isError ? <Spinner style={styles.cell} /> : null
+                            isFetchingNextPage ? <Spinner style={styles.cell} /> : null
                         }
                         onEndReached={() =>
                             hasNextPage && !isFetchingNextPage && query.fetchNextPage()

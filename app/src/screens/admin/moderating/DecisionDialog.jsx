@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { LIMITS } from "@soraseki/domain/limits.js";
 import { DECISION_SCHEMAS } from "@soraseki/domain/schemas/admin.js";
 import { useTranslation } from "react-i18next";
@@ -28,7 +27,6 @@ const DecisionDialog = ({ kind, record: { id, role }, name, decision, onClose })
     });
     return (
         <ConfirmDialog
-            visible={useIsFocused()}
             icon={icon}
             danger={danger}
             title={say("question")}

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
@@ -17,7 +16,7 @@ const AreaList = ({ title, query, onClose }) => {
     const results = useResults(query);
     useRefreshOnReturn(results);
     return (
-        <Sheet holdsList visible={useIsFocused()} title={title} onClose={onClose}>
+        <Sheet holdsList title={title} onClose={onClose}>
             <View style={styles.list}>
                 <PagedList
                     query={results}
