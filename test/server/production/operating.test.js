@@ -25,6 +25,7 @@ test("the production server, on an empty folder", async (t) => {
     await t.test("has security headers, no demo data and no dev routes", async () => {
         const reply = await get("/restaurants?lat=35.123456&lng=139.654321");
         assert.equal(reply.headers.get("x-content-type-options"), "nosniff");
+        assert.equal(reply.headers.get("cache-control"), "no-store");
         assert.equal((await (await get("/restaurants")).json()).total, 0);
         assert.equal((await post("/dev/clock", {})).status, 404);
     });
