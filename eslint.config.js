@@ -35,7 +35,7 @@ const importDirections = [
 const missingFromHermes = [
     { property: "toSorted" },
     { property: "groupBy" },
-    { property: "toArray" },
+    { property: "toArray", allowObjects: ["Children"] },
     { property: "formatRange" },
     { object: "Array", property: "fromAsync" },
     { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
@@ -47,7 +47,7 @@ export default defineConfig([
     {
         languageOptions: { ecmaVersion: "latest" },
         rules: {
-            "import/no-cycle": ["error", { ignoreExternal: true }],
+            "import/no-cycle": ["error", { ignoreExternal: true, disableScc: true }],
             "import/no-restricted-paths": [
                 "error",
                 { basePath: import.meta.dirname, zones: importDirections },

@@ -62,6 +62,7 @@ export const planCatalogue = () => {
                 ...spot,
                 name: `${prefix[0]} ${house[0]}`,
                 nameLatin: `${prefix[1]} ${house[1]}`,
+                nameKana: house[2],
                 genres: cuisine.genres,
                 budgetBand: BUDGET_BANDS[cuisine.band],
                 // No exchange in Japan starts with 1, so these ring nobody.

@@ -18,7 +18,7 @@ export const useSignInFirst = () => {
         (action) => {
             if (useSession.getState().token) return action();
             waiting.current = action;
-            navigation.navigate("SignIn");
+            navigation.navigate("SignIn", { resumes: true });
         },
         [navigation],
     );

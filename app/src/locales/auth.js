@@ -21,6 +21,7 @@ export const en = {
         manager: "An admin approves managers first",
         reporter: "An admin approves reporters first",
     },
+    resumes: "Sign in, and you carry on where you were.",
     forgot: "Forgot your password?",
     newPassword: "New password",
     reset: {
@@ -71,6 +72,7 @@ export const ja = {
         manager: "管理者の承認後にお店を公開できます",
         reporter: "管理者の承認後に投稿できます",
     },
+    resumes: "ログインすると、選んだ内容のまま続けられます。",
     forgot: "パスワードをお忘れの方",
     newPassword: "新しいパスワード",
     reset: {

@@ -100,6 +100,7 @@ export const en = {
     usePhoneTime: "Use phone time",
 
     nothingFound: "No restaurants match",
+    checkSpelling: "Check the spelling, or try fewer words or filters.",
     nothingFoundMessage: "Try widening the radius or clearing filters.",
     nothingListed: "No restaurant is listed yet. Please look again soon.",
     wantMore: "Want more choice?",
@@ -212,6 +213,7 @@ export const ja = {
     usePhoneTime: "端末の時刻へ",
 
     nothingFound: "条件に合うお店がありません",
+    checkSpelling: "入力した言葉を確かめるか、言葉や条件を減らしてみてください。",
     nothingFoundMessage: "範囲を広げるか、条件を外してみてください。",
     nothingListed: "掲載中のお店はまだありません。しばらくしてからご覧ください。",
     wantMore: "もっと探すなら",

@@ -14,7 +14,7 @@ const useSignInAfterExpiry = () => {
     const navigation = useNavigation();
     const expired = useSession((session) => session.expired);
     useEffect(() => {
-        if (expired) navigation.navigate("SignIn");
+        if (expired) navigation.navigate("SignIn", { resumes: true });
     }, [expired, navigation]);
 };
 

@@ -13,10 +13,13 @@ const entries = lazily(() =>
 
 const [EXACT, OUTLINE, PREFIX, PART, IN_PREFECTURE, NONE] = [0, 1, 2, 3, 4, 5];
 
+// A few letters or kana occur inside too many names: sushi is no way to ask for Katsushika.
+const TOO_SHORT_FOR_A_PART = /^([a-z]{1,5}|[ぁ-ゖ]{1,2})$/;
+
 const rankOfKey = (key, typed) => {
     const position = key.indexOf(typed);
     if (position === 0) return key === typed ? EXACT : PREFIX;
-    return position > 0 ? PART : NONE;
+    return position > 0 && !TOO_SHORT_FOR_A_PART.test(typed) ? PART : NONE;
 };
 
 const rankOf = ({ place, keys, outlines }, meaning) => {

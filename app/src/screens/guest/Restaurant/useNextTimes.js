@@ -1,5 +1,6 @@
 import { bookableWindow } from "@soraseki/domain/bookable.js";
-import { japanDate } from "@soraseki/domain/time.js";
+import { nearestThatFit } from "@soraseki/domain/seatings.js";
+import { diningInstant, japanDate } from "@soraseki/domain/time.js";
 import { useEffect } from "react";
 import { useRefreshOnReturn } from "../../../hooks/useRefreshOnReturn";
 import { useDays, useSlots } from "../../../queries/slots";
@@ -8,9 +9,9 @@ import { useFilters } from "../../../stores/filters";
 
 const TIMES_SHOWN = 3;
 
-// The first times with room for the remembered party, from the day that was searched for.
+// Times with room for the remembered party, from the day and around the time searched for.
 export const useNextTimes = (restaurantId) => {
-    const { party, date: searched } = useFilters();
+    const { party, time, date: searched } = useFilters();
     const firstDay = searched && searched !== "today" ? searched : "";
     const now = useNow();
     const days = useDays(restaurantId);
@@ -21,10 +22,11 @@ export const useNextTimes = (restaurantId) => {
     useRefreshOnReturn(days);
     useRefreshOnReturn(slots);
 
-    const isFree = ({ start, seatsLeft }) =>
-        seatsLeft >= party && Date.parse(start) >= bookableWindow(now).earliest;
+    const isInTime = ({ start }) => Date.parse(start) >= bookableWindow(now).earliest;
+    const start = new Date(date && time ? diningInstant(date, time) : now).toISOString();
     const onSale = date ? slots.data?.items : days.data && [];
-    const free = onSale?.filter(isFree).slice(0, TIMES_SHOWN);
+    const free =
+        onSale && nearestThatFit(onSale.filter(isInTime), { start, partySize: party }, TIMES_SHOWN);
 
     // When the day's last time slips by on an open page, the next day takes over.
     const hasRunOut = Boolean(date) && free?.length === 0;

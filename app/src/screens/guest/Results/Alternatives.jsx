@@ -52,13 +52,15 @@ export const NothingFound = ({ filters, query }) => {
     const { t } = useTranslation();
     const { data, error, isPending, refetch } = useAlternatives(query);
     const offers = data?.items;
+    const advice =
+        filters.q && filters.reach === "anywhere"
+            ? "search.checkSpelling"
+            : "search.nothingFoundMessage";
     return (
         <EmptyState
             icon="search"
             title={t("search.nothingFound")}
-            message={t(
-                offers?.length === 0 ? "search.nothingListed" : "search.nothingFoundMessage",
-            )}
+            message={t(offers?.length === 0 ? "search.nothingListed" : advice)}
         >
             {isPending && <Skeleton height={162} />}
             <ErrorNotice error={error} onRetry={refetch} />

@@ -4,12 +4,13 @@ import Button from "../../../components/atoms/Button/Button";
 import AuthFrame from "../../../components/molecules/AuthFrame/AuthFrame";
 import EmailField from "../../../components/molecules/EmailField/EmailField";
 import ErrorNotice from "../../../components/molecules/ErrorNotice/ErrorNotice";
+import Notice from "../../../components/molecules/Notice/Notice";
 import PasswordField from "../../../components/molecules/PasswordField/PasswordField";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useSignIn } from "../../../queries/session";
 import { useAccount } from "../../../stores/session";
 
-const SignIn = ({ navigation }) => {
+const SignIn = ({ navigation, route }) => {
     const { t } = useTranslation();
     const signIn = useSignIn();
     const { control, getValues, submit, busy, error } = useSchemaForm(signInSchema, {
@@ -17,8 +18,11 @@ const SignIn = ({ navigation }) => {
         onSubmit: (credentials) =>
             signIn.mutateAsync(credentials, { onSuccess: () => navigation.goBack() }),
     });
+    const switchTo = (screen) =>
+        navigation.replace(screen, { ...route.params, email: getValues("email") });
     return (
         <AuthFrame title={t("auth.signIn")}>
+            {route.params?.resumes && <Notice message={t("auth.resumes")} />}
             <EmailField control={control} />
             <PasswordField control={control} onSubmitEditing={submit} />
             <ErrorNotice error={error} onRetry={submit} />
@@ -27,13 +31,13 @@ const SignIn = ({ navigation }) => {
                 kind="outline"
                 small
                 title={t("auth.toSignUp")}
-                onPress={() => navigation.replace("SignUp", { email: getValues("email") })}
+                onPress={() => switchTo("SignUp")}
             />
             <Button
                 kind="plain"
                 small
                 title={t("auth.forgot")}
-                onPress={() => navigation.replace("ResetPassword", { email: getValues("email") })}
+                onPress={() => switchTo("ResetPassword")}
             />
         </AuthFrame>
     );

@@ -37,6 +37,11 @@ const RoleChoice = ({ control }) => {
 const SignUp = ({ navigation, route }) => {
     const { t } = useTranslation();
     const signUp = useSignUp();
+    // The Account tab says how an application stands, and leads to that role's screens.
+    const moveOn = ({ user }) =>
+        user.role === "diner" || route.params?.resumes
+            ? navigation.goBack()
+            : navigation.popTo("Tabs", { screen: "Account" });
     const { control, submit, busy, error } = useSchemaForm(signUpSchema, {
         defaultValues: {
             displayName: "",
@@ -44,8 +49,7 @@ const SignUp = ({ navigation, route }) => {
             password: "",
             role: "diner",
         },
-        onSubmit: (details) =>
-            signUp.mutateAsync(details, { onSuccess: () => navigation.goBack() }),
+        onSubmit: (details) => signUp.mutateAsync(details, { onSuccess: moveOn }),
     });
     return (
         <AuthFrame title={t("auth.signUp")}>
@@ -65,7 +69,7 @@ const SignUp = ({ navigation, route }) => {
                 kind="plain"
                 small
                 title={t("auth.toSignIn")}
-                onPress={() => navigation.replace("SignIn")}
+                onPress={() => navigation.replace("SignIn", route.params)}
             />
         </AuthFrame>
     );
