@@ -20,5 +20,5 @@ export const daysForParty = (days, today, partySize) => {
     };
     return days
         .filter(({ date }) => date >= today)
-        .map((day) => ({ date: day.date, status: statusOf(day) }));
+        .map((day) => ({ ...day, status: statusOf(day) }));
 };

@@ -20,3 +20,12 @@ export const largestPartyAt = (intervalMinutes, pattern, index) => {
     const seats = planSitting({ ...pattern, sittings }, index).map((slot) => slot.seats);
     return largestParty(Math.max(0, ...seats));
 };
+
+const USUAL_LARGE_PARTY = 6;
+
+// The shortest interval, of half an hour or more, whose share of the room still seats a family.
+export const suggestInterval = ({ roomSeats, stayMinutes }) =>
+    intervalChoices(stayMinutes).find(
+        (minutes) =>
+            minutes >= 30 && roomSeats / Math.ceil(stayMinutes / minutes) >= USUAL_LARGE_PARTY,
+    ) ?? stayMinutes;

@@ -10,6 +10,7 @@ export const en = {
         full: "No table for {{party}} on this day",
         noSlots: "No times to book online on this day",
     },
+    upTo: "Up to {{seats}}",
     tryDate: "Try {{date}}",
     tryCalling: "The restaurant may still find you a table by phone.",
     meals: { breakfast: "Breakfast", lunch: "Lunch", dinner: "Dinner", lateNight: "Late night" },
@@ -135,6 +136,7 @@ export const ja = {
     moreDates: "他の日を選ぶ",
     chooseDate: "日付を選ぶ",
     days: { open: "空席あり", closed: "休業", full: "満席", noSlots: "受付なし" },
+    upTo: "{{seats}}名まで",
     noRoom: {
         closed: "この日は休業日です",
         full: "この日は{{party}}の空席がありません",

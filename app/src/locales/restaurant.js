@@ -14,7 +14,7 @@ export const en = {
     byPhone: "Bookings by phone only · {{number}}",
     preview: "Preview: this is what diners see",
     previewOnly: "This is a preview. Diners can open this on the published page.",
-    walk: "{{minutes}} min walk from {{station}}",
+    walk: "{{minutes}} min walk from {{station}} Station",
     access: "Access",
     details: "Details",
     phone: "Phone",

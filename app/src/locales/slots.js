@@ -183,7 +183,7 @@ export const ja = {
     interval: "予約の間隔",
     largestParty: "{{count}}名まで",
     intervalHint: "人数は1組の上限です。間隔が長いほど、大人数の予約を受けられます。",
-    intervalWaits: "席数と、重なりのない時間帯を入力すると、1組の上限人数が表示されます。",
+    intervalWaits: "席数と時間帯が決まると、1組の上限人数がわかります。",
     preview: "{{weekday}}曜日の枠",
     andMore: "ほか{{count}}枠",
     cutByHours: "{{days}}：営業時間外の枠は販売されません。",

@@ -39,7 +39,7 @@ export const en = {
         submitted: "Sent for review",
         goesLive: {
             now: "Diners can find it as soon as you publish.",
-            manager: "It goes live once an admin approves your account.",
+            manager: "Once published, it goes live when your account is approved.",
             restaurant: "It goes live once an admin has reviewed it.",
         },
         waiting: "Waiting for an admin",

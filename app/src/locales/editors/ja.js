@@ -39,7 +39,7 @@ export const ja = {
         submitted: "公開を申請しました",
         goesLive: {
             now: "公開すると、すぐに検索に表示されます。",
-            manager: "アカウントが承認されると公開されます。",
+            manager: "公開を申請しておくと、アカウントの承認後に掲載されます。",
             restaurant: "運営の審査が終わると公開されます。",
         },
         waiting: "運営の確認待ちです",

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ModalLayer from "../ModalLayer/ModalLayer";
 import { styles } from "./styles";
 
-// Dims the screen behind a sheet or a dialog. A tap outside, or Android's back button, closes it.
-const Overlay = ({ visible, label, onClose, style, children }) => {
+// Dims the screen behind a sheet or a dialog. Android's back button closes it.
+const Overlay = ({ visible, label, onClose, onTapOutside, style, children }) => {
     const paddingTop = useSafeAreaInsets().top + 24;
     return (
         <ModalLayer visible={visible} label={label} onClose={onClose}>
@@ -13,7 +13,7 @@ const Overlay = ({ visible, label, onClose, style, children }) => {
                 <Pressable
                     accessible={false}
                     tabIndex={-1}
-                    onPress={() => onClose()}
+                    onPress={() => onTapOutside?.()}
                     style={StyleSheet.absoluteFill}
                 />
                 {children}

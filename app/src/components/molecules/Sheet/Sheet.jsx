@@ -13,7 +13,13 @@ const Sheet = ({ visible, holdsList, title, footer, scrollRef, onClose, children
     const { t } = useTranslation();
     const { bottom } = useSafeAreaInsets();
     return (
-        <Overlay visible={visible} label={title} onClose={onClose} style={styles.overlay}>
+        <Overlay
+            onTapOutside={onClose}
+            visible={visible}
+            label={title}
+            onClose={onClose}
+            style={styles.overlay}
+        >
             <View style={[styles.sheet, { paddingBottom: bottom }]}>
                 <Row style={styles.heading}>
                     <Text variant="header" role="heading" aria-level={2} fill>

@@ -48,6 +48,8 @@ const DateStrip = ({ days, date, onChoose }) => {
         },
     });
     const captionOf = (day) => {
+        if (day.status === "full" && day.largestParty > 0)
+            return t("booking.upTo", { seats: day.largestParty });
         if (day.status !== "open") return t(`booking.days.${day.status}`);
         return day === days[0] ? t("common.today") : format.weekday(weekdayOf(day.date));
     };

@@ -1,4 +1,10 @@
-import { intervalChoices, largestPartyAt, stayChoices } from "@soraseki/domain/slotPace.js";
+import {
+    intervalChoices,
+    largestPartyAt,
+    stayChoices,
+    suggestInterval,
+} from "@soraseki/domain/slotPace.js";
+import { useEffect, useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Labelled from "../../../components/atoms/Labelled/Labelled";
@@ -15,14 +21,29 @@ const PaceFields = ({ control, index, pattern }) => {
         control,
         name: `sittings.${index}.stayMinutes`,
     }).field;
-    const { value: interval, onChange: chooseInterval } = useController({
+    const { value: interval, onChange: changeInterval } = useController({
         control,
         name: `sittings.${index}.intervalMinutes`,
     }).field;
 
+    // In a new pattern the interval follows the room and the stay, until the manager picks one.
+    const [isPicked, setIsPicked] = useState(Boolean(pattern));
+    const suggested =
+        !isPicked &&
+        pattern &&
+        suggestInterval({ roomSeats: pattern.roomSeats, stayMinutes: stay });
+    useEffect(() => {
+        if (suggested) changeInterval(suggested);
+    }, [suggested, changeInterval]);
+
+    const chooseInterval = (minutes) => {
+        setIsPicked(true);
+        changeInterval(minutes);
+    };
+
     const chooseStay = (minutes) => {
         setStay(minutes);
-        if (!intervalChoices(minutes).includes(interval)) chooseInterval(minutes);
+        if (!intervalChoices(minutes).includes(interval)) changeInterval(minutes);
     };
 
     return (
