@@ -9,6 +9,9 @@ import { z } from "zod";
 import { ensureDemoData } from "./demo/seed.js";
 import { createManualClock } from "./manualClock.js";
 
+// Outside the workspaces, where the bundler would take each write for an edit.
+const DEV_DATA = join(import.meta.dirname, "../.dev-data");
+
 const OPTIONS = {
     empty: { type: "boolean" },
     // Loopback unless asked, since the test logins' password is no secret.
@@ -46,8 +49,7 @@ const clockRoute = async (app) => {
 
 export const startDevApi = async ({ PORT }) => {
     const { values: flags } = parseArgs({ options: OPTIONS });
-    const folder =
-        process.env.DATA_DIR || join(import.meta.dirname, "data", flags.empty ? "empty" : "demo");
+    const folder = process.env.DATA_DIR || join(DEV_DATA, flags.empty ? "empty" : "demo");
     const app = buildServer({
         clock: flags.now ? clockAt(flags.now) : systemClock,
         ...openDataFolder(folder),
