@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, beforeAll, expect, jest, test } from "@jest/globals";
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { createElement } from "react";
 import { AppRegistry } from "react-native";
@@ -42,6 +42,16 @@ afterAll(async () => {
 const find = async (words) => (await screen.findAllByText(words, {}, { timeout: 20_000 })).at(-1);
 const press = async (words) => fireEvent.press(await find(words));
 
+// A button that has only just appeared takes no press.
+const pressUntil = (words, outcome) =>
+    waitFor(
+        () => {
+            if (!screen.queryByText(outcome)) fireEvent.press(screen.getByText(words));
+            expect(screen.queryAllByText(outcome)).toHaveLength(1);
+        },
+        { timeout: 60_000, interval: 500 },
+    );
+
 test("the production entry renders, and a diner books a table through it", async () => {
     // A real server answers when it likes, so updates cannot be wrapped in act().
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
@@ -56,7 +66,7 @@ test("the production entry renders, and a diner books a table through it", async
     await press("Sumibi Torikaze");
     await press("17:30");
     await find(/17:30 · 2 people/);
-    await press("Review booking");
-    await press("Confirm");
+    await pressUntil("Review booking", "Confirm");
+    await pressUntil("Confirm", "Your table is booked");
     expect(await find(/^\w{3}-\w{3}$/)).toBeOnTheScreen();
 });

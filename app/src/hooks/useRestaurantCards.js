@@ -20,7 +20,8 @@ export const useRestaurantCards = () => {
         times: restaurant.nextSlots?.filter(({ start }) => Date.parse(start) >= earliest),
         saved: isSaved(restaurant.id),
         onToggleSaved: () => toggle(restaurant),
-        onPress: () => navigation.navigate("Restaurant", { restaurantId: restaurant.id }),
+        onPress: () =>
+            navigation.navigate("Restaurant", { restaurantId: restaurant.id, fromSearch: true }),
         onPickTime: (slot) =>
             navigation.navigate("Booking", {
                 restaurantId: restaurant.id,

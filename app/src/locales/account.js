@@ -7,6 +7,7 @@ export const en = {
         manager: "Meanwhile you can prepare your restaurant's page, and book as a diner.",
         reporter: "You can write once an admin approves you. Meanwhile, book as a diner.",
     },
+    approved: "Your application was approved",
     rejected: "Your application was not approved",
     work: { manager: "My restaurants", reporter: "My reports", admin: "Admin queue" },
     workNotes: {
@@ -58,6 +59,7 @@ export const ja = {
         manager: "お待ちの間も、店舗ページの準備や通常の予約ができます。",
         reporter: "管理者の承認後に投稿できます。予約は今すぐご利用いただけます。",
     },
+    approved: "申請が承認されました",
     rejected: "申請は承認されませんでした",
     work: { manager: "店舗管理", reporter: "マイレポート", admin: "管理メニュー" },
     workNotes: {

@@ -9,7 +9,7 @@ export const en = {
     showTyping: "Show what I type",
     hideTyping: "Hide what I type",
     displayName: "Name",
-    displayNameHint: "Restaurants see this on your bookings",
+    displayNameHint: "Shown on your bookings, and on any reports that you write",
     role: "I'm here to",
     roles: {
         diner: "Find and book tables",
@@ -60,7 +60,7 @@ export const ja = {
     showTyping: "入力内容を表示",
     hideTyping: "入力内容を隠す",
     displayName: "お名前",
-    displayNameHint: "予約時にお店へ伝わります",
+    displayNameHint: "予約したお店と、投稿したレポートに表示されます",
     role: "ご利用の目的",
     roles: {
         diner: "お店を探して予約する",

@@ -1,6 +1,8 @@
 import { answerDeadline, cancelDeadline, startsClash } from "@soraseki/domain/bookingTerms.js";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import Button from "../../../components/atoms/Button/Button";
+import DoubleTapGuard from "../../../components/atoms/DoubleTapGuard/DoubleTapGuard";
 import { KeyboardEvents } from "react-native-keyboard-controller";
 import BookingFacts from "../../../components/molecules/BookingFacts/BookingFacts";
 import CancelTerms from "../../../components/molecules/CancelTerms/CancelTerms";
@@ -11,7 +13,6 @@ import Sheet from "../../../components/molecules/Sheet/Sheet";
 import { useNow } from "../../../stores/clock";
 import { dotted, useFormat } from "../../../utils/useFormat";
 import { useVisitTime } from "../../../utils/useVisitTime";
-import ConfirmButton from "./ConfirmButton";
 import OtherTimes from "./OtherTimes";
 import { useHeldBookings } from "./useHeldBookings";
 import { useReview } from "./useReview";
@@ -52,11 +53,15 @@ const Review = ({ restaurant, draft, slotsQuery, book, onMove, onClose }) => {
             {isTimeLost ? (
                 <OtherTimes query={slotsQuery} draft={draft} onChoose={onMove} onClose={onClose} />
             ) : (
-                <ConfirmButton
-                    title={t(restaurant.instantBooking ? "booking.confirm" : "booking.sendRequest")}
-                    busy={busy}
-                    onPress={submit}
-                />
+                <DoubleTapGuard>
+                    <Button
+                        title={t(
+                            restaurant.instantBooking ? "booking.confirm" : "booking.sendRequest",
+                        )}
+                        busy={busy}
+                        onPress={submit}
+                    />
+                </DoubleTapGuard>
             )}
         </>
     );

@@ -1,3 +1,4 @@
+import { useRoute } from "@react-navigation/native";
 import { bookableWindow } from "@soraseki/domain/bookable.js";
 import { nearestThatFit } from "@soraseki/domain/seatings.js";
 import { diningInstant, japanDate } from "@soraseki/domain/time.js";
@@ -11,7 +12,9 @@ const TIMES_SHOWN = 3;
 
 // Times with room for the remembered party, from the day and around the time searched for.
 export const useNextTimes = (restaurantId) => {
-    const { party, time, date: searched } = useFilters();
+    const { party, ...filters } = useFilters();
+    // Elsewhere the last search's date is out of sight, and would make tonight look full.
+    const { time, date: searched } = useRoute().params.fromSearch ? filters : {};
     const firstDay = searched && searched !== "today" ? searched : "";
     const now = useNow();
     const days = useDays(restaurantId);
