@@ -1,7 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { test as base, expect } from "@playwright/test";
 import { createTestApi } from "./api.js";
-import { createPhone, LOOPBACK, serveWebApp } from "./webApp.js";
+import { createPhone, LOOPBACK, serveWebApp, watchForFaults } from "./webApp.js";
 
 export { expect };
 
@@ -30,12 +30,7 @@ export const test = base.extend({
         await provide(async (path = "/", options) => {
             const phone = await createPhone({ browser, webApp, api }, options);
             phones.push(phone);
-            phone.on("weberror", (failure) => faults.push(failure.error().stack));
-            phone.on("request", (request) => {
-                const { origin, protocol } = new URL(request.url());
-                if (protocol !== "data:" && ![webApp.url, api.url].includes(origin))
-                    faults.push(`Contacted ${origin}`);
-            });
+            watchForFaults(phone, [webApp.url, api.url], faults);
             const page = await phone.newPage();
             await page.goto(path);
             return page;

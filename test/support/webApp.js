@@ -45,3 +45,13 @@ export const createPhone = async (
         },
     });
 };
+
+// Adds to `faults` whatever the app throws, and each host that it contacts beyond `ourOrigins`.
+export const watchForFaults = (phone, ourOrigins, faults) => {
+    phone.on("weberror", (failure) => faults.push(failure.error().stack));
+    phone.on("request", (request) => {
+        const { origin, protocol } = new URL(request.url());
+        if (protocol !== "data:" && !ourOrigins.includes(origin))
+            faults.push(`Contacted ${origin}`);
+    });
+};

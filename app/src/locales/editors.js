@@ -1,2 +1,2 @@
-export { en } from "./editors/en";
-export { ja } from "./editors/ja";
+export { en } from "./editors/en.js";
+export { ja } from "./editors/ja.js";

@@ -1,0 +1,50 @@
+import { empty, scenesOf, tap } from "./writing.js";
+
+const as = "diner";
+const chooseTime = tap(/^21:30$/);
+
+// The demo diner's bookings.
+const [DECLINED, COMPLETED, CONFIRMED, REQUESTED] = [4, 6, 16, 17];
+
+export default [
+    scenesOf(
+        "Booking",
+        { as, path: "/restaurants/1/book?date=2027-01-09&party=4", pages: 2 },
+        {
+            calendar: [tap("booking.moreDates")],
+            coupons: [tap("booking.addCoupon")],
+            chosen: [chooseTime],
+            review: [chooseTime, tap("booking.review")],
+            request: {
+                path: "/restaurants/8/book?date=2027-01-09&couponId=7",
+                steps: [tap(/^19:00$/), tap("booking.review")],
+            },
+            phoneOnly: { path: "/restaurants/13/book" },
+        },
+    ),
+    scenesOf(
+        "Confirmation",
+        { as, path: `/bookings/${CONFIRMED}/sent` },
+        { request: { path: `/bookings/${REQUESTED}/sent` } },
+    ),
+    scenesOf(
+        "Bookings",
+        { as, path: "/bookings" },
+        { past: [tap("booking.past.title")], empty, guest: { as: undefined } },
+    ),
+    scenesOf(
+        "BookingDetail",
+        { as, path: `/bookings/${CONFIRMED}`, pages: 2 },
+        {
+            cancel: [tap("booking.cancel.action")],
+            declined: { path: `/bookings/${DECLINED}` },
+            completed: { path: `/bookings/${COMPLETED}` },
+        },
+    ),
+    scenesOf(
+        "Coupon",
+        { as, path: `/coupon?bookingId=${CONFIRMED}` },
+        { offered: { path: "/coupon?restaurantId=1&couponId=1" } },
+    ),
+    scenesOf("Inbox", { as, path: "/notifications" }, { empty }),
+].flat();

@@ -1,0 +1,50 @@
+import { empty, scenesOf, tap, type } from "./writing.js";
+
+const as = "diner";
+
+export default [
+    scenesOf("Home", { as, path: "/", pages: 2 }, { empty }),
+    scenesOf(
+        "Search",
+        { as, path: "/search", steps: [type("search.placeholder", "su")] },
+        { blank: { steps: [] } },
+    ),
+    scenesOf(
+        "AreaPicker",
+        { as, path: "/area?reason=denied" },
+        { empty: [type("search.areaPlaceholder", "xyzzy")] },
+    ),
+    scenesOf("Filters", { as, path: "/filters", loads: false, pages: 2 }),
+    scenesOf(
+        "Results",
+        { as, path: "/results" },
+        {
+            genre: [tap("search.genre")],
+            when: [tap("search.date")],
+            bookNow: { path: "/", steps: [tap("common.bookNow")] },
+            noMatch: {
+                path: "/search",
+                steps: [type("search.placeholder", "xyzzy"), tap("search.searchFor")],
+            },
+            empty,
+        },
+    ),
+    scenesOf("Map", { as, path: "/map" }, { list: [tap("map.inView_other")], empty }),
+    scenesOf(
+        "Restaurant",
+        { as, path: "/restaurants/1", pages: 4 },
+        {
+            hours: [tap("restaurant.hours.openUntil")],
+            photo: [tap("restaurant.photos.numbered")],
+            phoneOnly: { path: "/restaurants/13" },
+            gone: empty,
+        },
+    ),
+    scenesOf(
+        "RestaurantReports",
+        { as, path: "/restaurants/1/reports" },
+        { one: [tap("restaurant.reports.read")] },
+    ),
+    scenesOf("Access", { as, path: "/restaurants/1/access" }),
+    scenesOf("Saved", { as, path: "/saved" }, { empty }),
+].flat();
