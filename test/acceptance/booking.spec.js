@@ -95,7 +95,7 @@ test("acceptance 6: a request waits until the manager confirms, and then a push 
     await button(diner, "My bookings").click();
     await expect(text(diner, "Requested")).toBeVisible();
 
-    await pollUntil(text(staff, "Declined automatically in 7 h 0 min"));
+    await pollUntil(text(staff, "Declined automatically in 7 h"));
     await button(staff, "Confirm").click();
     await expect(text(staff, "2 guests")).toBeVisible();
 

@@ -137,7 +137,7 @@ export const ja = {
     },
     times: {
         title: "直近の空席",
-        other: "ほかの日時",
+        other: "他の日時",
         none: "{{people}}でネット予約できる空席はありません。人数を変えるか、お電話でご確認ください。",
     },
     photos: {
@@ -155,7 +155,7 @@ export const ja = {
         one: "レポート",
         all: "レポートをすべて見る",
         write: "レポートを書く",
-        formerMember: "退会したユーザー",
+        formerMember: "退会済みの会員",
         visited: "{{date}}に訪問",
         read: "続きを読む",
         none: "レポートはまだありません",

@@ -58,11 +58,13 @@ export const createFormat = (t, language) => {
         time: (iso) => japanTime(Date.parse(iso)),
         slotTime: seating((day, isAfterMidnight) => isAfterMidnight && weekday(weekdayOf(day))),
         slotDateTime: seating(date),
-        duration: (milliseconds) =>
-            t(milliseconds < HOUR ? "formats.minutes" : "formats.hoursAndMinutes", {
-                hours: Math.floor(milliseconds / HOUR),
-                minutes: Math.floor((milliseconds % HOUR) / MINUTE),
-            }),
+        duration: (milliseconds) => {
+            const hours = Math.floor(milliseconds / HOUR);
+            const minutes = Math.floor((milliseconds % HOUR) / MINUTE);
+            const units =
+                (hours === 0 && "minutes") || (minutes === 0 && "hours") || "hoursAndMinutes";
+            return t(`formats.${units}`, { hours, minutes });
+        },
         yen: (amount) => `¥${number(amount)}`,
         distance: (meters) =>
             meters < 995

@@ -44,7 +44,7 @@ export default [
     scenesOf(
         "Coupon",
         { as, path: `/coupon?bookingId=${CONFIRMED}` },
-        { offered: { path: "/coupon?restaurantId=1&couponId=1" } },
+        { offered: { as: undefined, path: "/coupon?restaurantId=1&couponId=1" } },
     ),
     scenesOf("Inbox", { as, path: "/notifications" }, { empty }),
 ].flat();

@@ -33,5 +33,8 @@ const control = async ({ page, language }, name) => {
 
 export const tap = (name) => async (phone) => (await control(phone, name)).first().click();
 
-export const type = (name, text) => async (phone) =>
-    (await control(phone, name)).and(phone.page.locator("input, textarea")).fill(text);
+// Searches wait for a pause in the typing.
+export const type = (name, text) => async (phone) => {
+    await (await control(phone, name)).and(phone.page.locator("input, textarea")).fill(text);
+    await phone.page.waitForTimeout(500);
+};

@@ -30,7 +30,7 @@ export const ja = {
         page: "店舗ページ",
         bookings: "予約管理",
         bookingsHint: "リクエストと本日のお客様",
-        toAnswer: "未回答{{count}}件",
+        toAnswer: "回答待ち{{count}}件",
         redeem: "お食事券の受付",
         redeemHint: "お客様のお食事券のコードを入力",
         setHours: "次へ：営業時間を設定",

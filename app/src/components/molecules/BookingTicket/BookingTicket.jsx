@@ -18,8 +18,14 @@ const BookingTicket = ({ booking: { restaurant, reference, status } }) => {
             <Photo path={restaurant.cover?.cardUrl} style={styles.photo} />
             <Row style={styles.names}>
                 <Stack gap={0} fill>
-                    <Text variant="header">{format.name(restaurant)}</Text>
-                    {otherName && <Text variant="caption">{otherName}</Text>}
+                    <Text variant="header" numberOfLines={3}>
+                        {format.name(restaurant)}
+                    </Text>
+                    {otherName && (
+                        <Text variant="caption" numberOfLines={2}>
+                            {otherName}
+                        </Text>
+                    )}
                 </Stack>
                 <StatusPill status={status} />
             </Row>

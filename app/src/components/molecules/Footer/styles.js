@@ -2,6 +2,11 @@ import { StyleSheet } from "react-native";
 import { GUTTER, narrowColumn, palette } from "../../../theme";
 
 export const styles = StyleSheet.create({
-    bar: { backgroundColor: palette.bar, borderTopWidth: 1, borderTopColor: palette.divider },
+    bar: {
+        marginTop: "auto",
+        backgroundColor: palette.bar,
+        borderTopWidth: 1,
+        borderTopColor: palette.divider,
+    },
     content: { ...narrowColumn, paddingHorizontal: GUTTER, paddingVertical: 12 },
 });

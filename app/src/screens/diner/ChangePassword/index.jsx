@@ -1,5 +1,6 @@
 import { passwordChangeSchema } from "@soraseki/domain/schemas/accounts.js";
 import { useTranslation } from "react-i18next";
+import FieldGroup from "../../../components/molecules/FieldGroup/FieldGroup";
 import FormPage from "../../../components/molecules/FormPage/FormPage";
 import Notice from "../../../components/molecules/Notice/Notice";
 import PasswordField from "../../../components/molecules/PasswordField/PasswordField";
@@ -21,12 +22,14 @@ const ChangePassword = ({ navigation }) => {
     return (
         <Screen title={t("account.changePassword")}>
             <FormPage form={form}>
-                <PasswordField
-                    control={form.control}
-                    name="currentPassword"
-                    label={t("account.currentPassword")}
-                />
-                <PasswordField control={form.control} isNew label={t("auth.newPassword")} />
+                <FieldGroup>
+                    <PasswordField
+                        control={form.control}
+                        name="currentPassword"
+                        label={t("account.currentPassword")}
+                    />
+                    <PasswordField control={form.control} isNew label={t("auth.newPassword")} />
+                </FieldGroup>
                 <Notice message={t("account.changePasswordNote")} />
             </FormPage>
         </Screen>

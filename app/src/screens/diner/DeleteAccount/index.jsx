@@ -1,5 +1,6 @@
 import { deletionSchema } from "@soraseki/domain/schemas/accounts.js";
 import { useTranslation } from "react-i18next";
+import FieldGroup from "../../../components/molecules/FieldGroup/FieldGroup";
 import FormPage from "../../../components/molecules/FormPage/FormPage";
 import Notice from "../../../components/molecules/Notice/Notice";
 import PasswordField from "../../../components/molecules/PasswordField/PasswordField";
@@ -33,7 +34,9 @@ const DeleteAccount = ({ navigation }) => {
                     >
                         <Notice tone="pending" title={t("account.deletion.warning")} />
                         <Consequences {...consequences} />
-                        <PasswordField control={form.control} />
+                        <FieldGroup>
+                            <PasswordField control={form.control} />
+                        </FieldGroup>
                     </FormPage>
                 )}
             </QueryView>

@@ -3,6 +3,7 @@ import { profileSchema } from "@soraseki/domain/schemas/accounts.js";
 import { useTranslation } from "react-i18next";
 import Field from "../../../components/molecules/Field/Field";
 import PhoneField from "../../../components/molecules/PhoneField/PhoneField";
+import FieldGroup from "../../../components/molecules/FieldGroup/FieldGroup";
 import FormPage from "../../../components/molecules/FormPage/FormPage";
 import Screen from "../../../components/molecules/Screen/Screen";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
@@ -25,14 +26,16 @@ const Profile = ({ navigation }) => {
     return (
         <Screen title={t("account.profile")}>
             <FormPage form={form}>
-                <Field
-                    control={control}
-                    name="displayName"
-                    label={t("auth.displayName")}
-                    hint={t("auth.displayNameHint")}
-                    autoComplete="name"
-                />
-                <PhoneField control={control} hint={t("account.phoneHint")} />
+                <FieldGroup>
+                    <Field
+                        control={control}
+                        name="displayName"
+                        label={t("auth.displayName")}
+                        hint={t("auth.displayNameHint")}
+                        autoComplete="name"
+                    />
+                    <PhoneField control={control} hint={t("account.phoneHint")} />
+                </FieldGroup>
             </FormPage>
         </Screen>
     );

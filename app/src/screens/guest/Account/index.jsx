@@ -16,6 +16,7 @@ import Applications from "./Applications";
 import Identity from "./Identity";
 import Leaving from "./Leaving";
 import RoleWork from "./RoleWork";
+import { styles } from "./styles";
 
 const Account = ({ navigation }) => {
     const { t } = useTranslation();
@@ -35,7 +36,7 @@ const Account = ({ navigation }) => {
                 <Section title={t("account.settings")}>
                     <SectionCard>
                         <SettingsRow icon="language-outline" title={t("account.language")}>
-                            <LanguageChoice onChoose={chooseLanguage} />
+                            <LanguageChoice onChoose={chooseLanguage} style={styles.languages} />
                         </SettingsRow>
                         {user && (
                             <SettingsRow

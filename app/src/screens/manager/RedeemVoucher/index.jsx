@@ -4,6 +4,7 @@ import { inFours } from "@soraseki/domain/text.js";
 import { useTranslation } from "react-i18next";
 import Banner from "../../../components/molecules/Banner/Banner";
 import Field from "../../../components/molecules/Field/Field";
+import FieldGroup from "../../../components/molecules/FieldGroup/FieldGroup";
 import FormPage from "../../../components/molecules/FormPage/FormPage";
 import Notice from "../../../components/molecules/Notice/Notice";
 import Screen from "../../../components/molecules/Screen/Screen";
@@ -27,16 +28,18 @@ const RedeemVoucher = ({ route }) => {
     return (
         <Screen title={t("points.redeem.title")}>
             <FormPage form={form} button={{ title: t("points.redeem.submit") }}>
-                <Field
-                    control={form.control}
-                    name="code"
-                    icon="gift-outline"
-                    label={t("points.redeem.code")}
-                    hint={t("points.redeem.hint", { length: VOUCHER.codeLength })}
-                    autoCapitalize="characters"
-                    autoCorrect={false}
-                    onSubmitEditing={form.submit}
-                />
+                <FieldGroup>
+                    <Field
+                        control={form.control}
+                        name="code"
+                        icon="gift-outline"
+                        label={t("points.redeem.code")}
+                        hint={t("points.redeem.hint", { length: VOUCHER.codeLength })}
+                        autoCapitalize="characters"
+                        autoCorrect={false}
+                        onSubmitEditing={form.submit}
+                    />
+                </FieldGroup>
                 {showsAnswer ? (
                     <Banner
                         icon="checkmark"
