@@ -63,7 +63,7 @@ const FILLERS = { demo, empty, long };
 
 // The real server early on a Friday evening, with the `accounts` of its test logins.
 const serve = async (name) => {
-    const api = createTestApi({ now: "2027-01-08 17:30", logger: { level: "error" } });
+    const api = createTestApi({ now: "2027-01-08 17:20", logger: { level: "error" } });
     const accounts = await FILLERS[name](api);
     return { ...api, accounts, url: await api.app.listen(LOOPBACK) };
 };

@@ -5,7 +5,7 @@ const escaped = (words) => words.replace(/[^\p{L}\p{N} ]/gu, "\\$&");
 // Matches what a translation key says, whatever fills its blanks.
 export const wordsOf = (language, key) => {
     const [topic, ...path] = key.split(".");
-    const wording = path.reduce((words, name) => words[name], topics[topic][language]);
+    const wording = [topic, language, ...path].reduce((words, name) => words[name], topics);
     return new RegExp(
         `^${wording
             .split(/{{\w+}}/)

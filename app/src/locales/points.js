@@ -44,7 +44,7 @@ export const ja = {
     convertYes: "交換する",
     converted: "お食事券を発行しました",
     tabs: { history: "履歴", vouchers: "お食事券" },
-    spent: "お食事券に交換",
+    spent: "お食事券の発行",
     noHistory: "まだポイントがありません",
     noHistoryNote: "ネット予約で来店すると、1名につき{{points}}ポイント貯まります。",
     noVouchers: "お食事券はまだありません",
