@@ -3,7 +3,7 @@ import { MINUTE } from "@soraseki/domain/time.js";
 import { button, disconnect, expect, tab, test, text } from "../support/browser.js";
 import { expectKept, restartOffline, storedCopy } from "../support/offlineSteps.js";
 import { bookWithCoupon, givenRegular } from "../support/pageContent.js";
-import { signIn } from "../support/steps.js";
+import { restartWithRevokedToken, signIn } from "../support/steps.js";
 import { at } from "../support/time.js";
 
 const SHOW = "Show this screen to the staff";
@@ -81,8 +81,7 @@ test("another account signing in finds nothing of the last one", async ({ api, o
     const { diner } = givenRegular(api, { bookmarks: 1, bookings: 1 });
     const page = await openApp("/saved", { as: diner });
     await expectKept(page, "Offer 1");
-    await api.ok("POST /auth/signout", { as: diner });
-    await page.reload();
+    await restartWithRevokedToken(page, api, diner);
 
     await signIn(page, api.given.user());
     await expect(button(page, "Find a restaurant")).toBeVisible();

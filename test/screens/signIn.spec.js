@@ -8,7 +8,7 @@ import {
     text,
 } from "../support/browser.js";
 import { PASSWORD } from "../support/givens.js";
-import { signIn } from "../support/steps.js";
+import { restartWithRevokedToken, signIn } from "../support/steps.js";
 
 test("a guest signs up with a role, and stays signed in after a restart", async ({
     api,
@@ -42,8 +42,8 @@ test("a 401 leads to sign-in, which offers Retry while there is no connection", 
 }) => {
     const diner = api.given.user();
     const page = await openApp("/bookings", { as: diner });
-    await api.ok("POST /auth/signout", { as: diner });
-    await page.goto("/bookings");
+    await expect(text(page, "No upcoming bookings")).toBeVisible();
+    await restartWithRevokedToken(page, api, diner);
     await expect(field(page, "Email")).toHaveValue(diner.email);
     expect(await page.evaluate(() => localStorage.getItem("soraseki-dev.token"))).toBeNull();
 
