@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import { disconnect } from "../support/browser.js";
 import { createPhone, watchForFaults } from "../support/webApp.js";
 
@@ -109,6 +110,8 @@ export const createGuide = ({ browser, webApp, servers }) => {
             await phone.page.setViewportSize(size);
             await phone.page.goto(scene.path);
             await phone.settle();
+            // The app answers a link that it does not know with Home.
+            assert.equal(new URL(phone.page.url()).pathname, scene.path.split("?")[0]);
             for (const step of scene.steps) {
                 await step(phone);
                 await phone.settle();

@@ -1,4 +1,4 @@
-// npm run screenshots [-- filter] writes screenshots/LANGUAGE-WIDTH/SCENE[.STATE].jpg.
+// npm run screenshots [-- filter] writes screenshots/LANGUAGE-WIDTH/SCENE[.STATE].PAGE.jpg.
 // The filter is a pattern for "LANGUAGE/SCENE[.STATE]"; "readme" redraws the README's pictures.
 import { availableParallelism } from "node:os";
 import { join } from "node:path";
@@ -11,6 +11,7 @@ import { serveWebApp } from "../support/webApp.js";
 import { createServers } from "./databases.js";
 import { flawsOn } from "./flaws.js";
 import { createGuide, inTourOrder, NETWORKS, SIZES } from "./guide.js";
+import { pagesOf } from "./pages.js";
 import { writeReadmePictures } from "./readmePictures.js";
 import { SCENES } from "./scenes/index.js";
 
@@ -23,15 +24,8 @@ const inEveryState = (scene) => {
     return [
         scene,
         { ...scene, name: `${name}.long`, data: "long" },
-        ...networks.map((network) => ({ ...scene, name: `${name}.${network}`, network, pages: 1 })),
+        ...networks.map((network) => ({ ...scene, name: `${name}.${network}`, network })),
     ];
-};
-
-const scrollToPage = (index) => {
-    for (const box of document.querySelectorAll("div")) {
-        // React Native's scroll views replace scrollTo with their own.
-        if (getComputedStyle(box).overflowY === "auto") box.scrollTop = index * box.clientHeight;
-    }
 };
 
 const report = (title, problem) => {
@@ -40,22 +34,18 @@ const report = (title, problem) => {
 };
 
 const photograph = async (guide, scene) => {
-    const { page, settle } = await guide.show(scene, SIZES.phone);
-    // axe is slow, and the other languages and states have the same roles and colours.
-    if (scene.language === "en" && !scene.name.includes("."))
+    const phone = await guide.show(scene, SIZES.phone);
+    const { page, settle } = phone;
+    // axe is slow, and the other language has the same roles and colours.
+    if (scene.language === "en")
         await expectAccessible(page).catch(({ message }) => report(scene.name, message));
     for (const size of Object.values(SIZES)) {
         const file = `${scene.language}-${size.width}/${scene.name}`;
         await page.setViewportSize(size);
         await settle();
         for (const flaw of await flawsOn(page)) report(file, flaw);
-        for (let index = 0; index < scene.pages; index += 1) {
-            if (scene.pages > 1) await page.evaluate(scrollToPage, index).then(settle);
-            await page.screenshot({
-                path: join(FOLDER, `${file}${index ? `.${index + 1}` : ""}.jpg`),
-                quality: 90,
-            });
-        }
+        for await (const number of pagesOf(phone))
+            await page.screenshot({ path: join(FOLDER, `${file}.${number}.jpg`), quality: 90 });
     }
 };
 

@@ -14,7 +14,7 @@ export default [
     ),
     scenesOf(
         "Account",
-        { as, path: "/account", pages: 2 },
+        { as, path: "/account" },
         {
             apply: [tap("auth.roles.reporter")],
             signOut: [tap("account.signOut")],

@@ -9,7 +9,7 @@ const [DECLINED, COMPLETED, CONFIRMED, REQUESTED] = [4, 6, 16, 17];
 export default [
     scenesOf(
         "Booking",
-        { as, path: "/restaurants/1/book?date=2027-01-09&party=4", pages: 2 },
+        { as, path: "/restaurants/1/book?date=2027-01-09&party=4" },
         {
             calendar: [tap("booking.moreDates")],
             coupons: [tap("booking.addCoupon")],
@@ -34,7 +34,7 @@ export default [
     ),
     scenesOf(
         "BookingDetail",
-        { as, path: `/bookings/${CONFIRMED}`, pages: 2 },
+        { as, path: `/bookings/${CONFIRMED}` },
         {
             cancel: [tap("booking.cancel.action")],
             declined: { path: `/bookings/${DECLINED}` },

@@ -3,7 +3,7 @@ import { empty, scenesOf, tap, type } from "./writing.js";
 const as = "diner";
 
 export default [
-    scenesOf("Home", { as, path: "/", pages: 2 }, { empty }),
+    scenesOf("Home", { as, path: "/" }, { empty }),
     scenesOf(
         "Search",
         { as, path: "/search", steps: [type("search.placeholder", "su")] },
@@ -14,7 +14,7 @@ export default [
         { as, path: "/area?reason=denied" },
         { empty: [type("search.areaPlaceholder", "xyzzy")] },
     ),
-    scenesOf("Filters", { as, path: "/filters", loads: false, pages: 2 }),
+    scenesOf("Filters", { as, path: "/filters", loads: false }),
     scenesOf(
         "Results",
         { as, path: "/results" },
@@ -32,7 +32,7 @@ export default [
     scenesOf("Map", { as, path: "/map" }, { list: [tap("map.inView_other")], empty }),
     scenesOf(
         "Restaurant",
-        { as, path: "/restaurants/1", pages: 4 },
+        { as, path: "/restaurants/1" },
         {
             hours: [tap("restaurant.hours.openUntil")],
             photo: [tap("restaurant.photos.numbered")],

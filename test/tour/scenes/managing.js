@@ -9,7 +9,7 @@ const at = (page, restaurantId = 1) => ({
 export default [
     scenesOf(
         "ManagerDashboard",
-        { as, path: "/manager?restaurantId=1", pages: 2 },
+        { as, path: "/manager?restaurantId=1" },
         {
             switch: [tap("editors.dashboard.switch")],
             draft: empty,
@@ -22,13 +22,13 @@ export default [
         decline: { ...at("bookings", 8), steps: [tap("incoming.decline.action")] },
         empty,
     }),
-    scenesOf("SlotCalendar", { ...at("slots"), pages: 2 }, { empty }),
+    scenesOf("SlotCalendar", { ...at("slots") }, { empty }),
     scenesOf("SlotDay", at("slots/2027-01-11"), {
         slot: [tap("slots.editSlot")],
         add: [tap("slots.addSlot")],
         empty,
     }),
-    scenesOf("SlotPattern", { ...at("slot-pattern"), pages: 2 }),
+    scenesOf("SlotPattern", { ...at("slot-pattern") }),
     scenesOf("RedeemVoucher", { ...at("redeem"), loads: false }),
     scenesOf(
         "NewRestaurant",
@@ -37,17 +37,13 @@ export default [
     ),
     scenesOf(
         "ProfileEditor",
-        { ...at("profile"), pages: 3 },
+        { ...at("profile") },
         {
             station: [tap("editors.location.search")],
             unsaved: [type("editors.profile.name", "とり風"), tap("common.back")],
         },
     ),
-    scenesOf(
-        "HoursEditor",
-        { ...at("hours"), pages: 3 },
-        { copy: [tap("editors.hours.copyTitle")], empty },
-    ),
+    scenesOf("HoursEditor", { ...at("hours") }, { copy: [tap("editors.hours.copyTitle")], empty }),
     scenesOf("PhotoManager", at("photos"), { photo: [tap("editors.photos.cover")], empty }),
     scenesOf("CourseList", at("courses"), { delete: [tap("editors.deleteNamed")], empty }),
     scenesOf("CourseEditor", at("courses/edit?offerId=1")),

@@ -6,7 +6,7 @@ export default [
     scenesOf("MyReports", { as: "reporter", path: "/reports" }, { empty }),
     scenesOf(
         "ReportEditor",
-        { as: "reporter", path: "/reports/new?restaurantId=1", pages: 2 },
+        { as: "reporter", path: "/reports/new?restaurantId=1" },
         {
             choose: { path: "/reports/new", steps: [tap("reports.choose")] },
         },

@@ -6,15 +6,13 @@ import { wordsOf } from "../words.js";
 //   data    the database (see ../databases.js)
 //   steps   what the user does next
 //   loads   false if it shows nothing from the server, and so has no loading or failed state
-//   pages   how many screenfuls to photograph
 export const scenesOf = (route, screen, variants = {}) => {
-    const first = { route, name: route, data: "demo", steps: [], loads: true, pages: 1, ...screen };
+    const first = { route, name: route, data: "demo", steps: [], loads: true, ...screen };
     return [
         first,
         ...Object.entries(variants).map(([name, variant]) => ({
             ...first,
             name: `${route}-${name}`,
-            pages: 1,
             ...(Array.isArray(variant) ? { steps: [...first.steps, ...variant] } : variant),
         })),
     ];
