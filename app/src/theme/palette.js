@@ -29,6 +29,12 @@ export const tints = {
     muted: "#F5F5F5",
 };
 
+// The faint edge sets a tint off from the grey page.
+export const tinted = (tone) => ({
+    backgroundColor: tints[tone],
+    borderColor: `${palette[tone]}33`,
+});
+
 export const gradients = {
     brand: ["#455DFC", "#1079A2"],
     // Too light to carry white text.

@@ -1,4 +1,4 @@
-import { palette, tints } from "../../../theme";
+import { palette, tinted } from "../../../theme";
 import Icon from "../Icon/Icon";
 import Row from "../Row/Row";
 import Text from "../Text/Text";
@@ -12,8 +12,8 @@ const Tag = ({ title, icon, tone = "action", solid }) => {
             gap={3}
             style={[
                 styles.tag,
-                solid && styles.pill,
-                { backgroundColor: (solid ? palette : tints)[tone] },
+                tinted(tone),
+                solid && [styles.pill, { backgroundColor: palette[tone] }],
             ]}
         >
             {icon && <Icon name={icon} tone={ink} size={13} />}

@@ -1,5 +1,5 @@
 import { useAnnouncement } from "../../../utils/useAnnouncement";
-import { palette, tints } from "../../../theme";
+import { tinted } from "../../../theme";
 import Button from "../../atoms/Button/Button";
 import Icon from "../../atoms/Icon/Icon";
 import Row from "../../atoms/Row/Row";
@@ -19,11 +19,7 @@ const Notice = ({ tone = "action", icon = ICONS[tone], title, message, action, s
     return (
         <Row
             role={tone === "danger" ? "alert" : undefined}
-            style={[
-                styles.notice,
-                { backgroundColor: tints[tone], borderColor: `${palette[tone]}33` },
-                style,
-            ]}
+            style={[styles.notice, tinted(tone), style]}
         >
             <Icon name={icon} tone={tone} />
             <Stack gap={0} fill style={styles.words}>

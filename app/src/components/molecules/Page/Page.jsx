@@ -15,6 +15,7 @@ const Page = ({ footer, wide, gap = GUTTER, onRefresh, style, children, ...props
             <KeyboardAwareScrollView
                 bottomOffset={footerHeight + 2 * GUTTER}
                 keyboardShouldPersistTaps="handled"
+                tabIndex={0}
                 refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
                 {...props}
             >

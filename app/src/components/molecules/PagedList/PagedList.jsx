@@ -38,6 +38,7 @@ const PagedList = ({ query, renderItem, header, empty, loading, ...props }) => {
                         maintainVisibleContentPosition={{ disabled: true }}
                         keyboardShouldPersistTaps="handled"
                         keyboardDismissMode="on-drag"
+                        tabIndex={0}
                         contentContainerStyle={{ ...styles.content, paddingBottom }}
                         {...props}
                     />

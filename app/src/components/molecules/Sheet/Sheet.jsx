@@ -38,6 +38,7 @@ const Sheet = ({ visible, holdsList, title, footer, scrollRef, onClose, children
                     <ScrollView
                         ref={scrollRef}
                         keyboardShouldPersistTaps="handled"
+                        tabIndex={0}
                         contentContainerStyle={styles.content}
                     >
                         {children}
