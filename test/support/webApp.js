@@ -18,7 +18,7 @@ const storeEntry = (state) => JSON.stringify({ state, version: 1 });
 // persisted stores by name, and the rest are the stand-ins' settings (`place`, `zone`, ...).
 export const createPhone = async (
     { browser, webApp, api },
-    { as, language = "en", width = 390, height = 844, stores, ...settings } = {},
+    { as, language = "en", width = 390, height = 844, isMobile, stores, ...settings } = {},
 ) => {
     const session = as && { session: { account: await api.ok("GET /me", { as }) } };
     const stored = [
@@ -33,6 +33,7 @@ export const createPhone = async (
         locale: language,
         viewport: { width, height },
         hasTouch: true,
+        isMobile,
         reducedMotion: "reduce",
         storageState: {
             cookies: [],

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { disconnect } from "../support/browser.js";
 import { createPhone, watchForFaults } from "../support/webApp.js";
+import { LARGE_TEXT } from "./largeText.js";
 
 export const SIZES = {
     phone: { width: 390, height: 844 },
@@ -67,7 +68,8 @@ const forgetLastScene = () => {
         localStorage.removeItem(`soraseki.${store}`);
 };
 
-const phoneFor = ({ data, as, language, network }) => [language, data, network, as].join();
+const phoneFor = ({ data, as, language, network, large }) =>
+    [language, data, network, large, as].join();
 
 // Scenes that can share a phone come together, since the app starts faster the second time.
 export const inTourOrder = (scenes) =>
@@ -79,14 +81,14 @@ export const createGuide = ({ browser, webApp, servers }) => {
     let phone;
 
     const takePhone = async (scene) => {
-        const { data, as, language, network } = scene;
+        const { data, as, language, network, large } = scene;
         const kind = phoneFor(scene);
         if (phone?.kind === kind) return;
         await phone?.context.close();
         const api = await servers.get(data);
         const context = await createPhone(
             { browser, webApp, api },
-            { as: api.accounts[as], language },
+            { as: api.accounts[as], language, isMobile: large },
         );
         watchForFaults(context, [webApp.url, api.url], faults);
         const page = await context.newPage();
@@ -109,6 +111,7 @@ export const createGuide = ({ browser, webApp, servers }) => {
             await takePhone(scene);
             await phone.page.setViewportSize(size);
             await phone.page.goto(scene.path);
+            if (scene.large) await phone.page.addStyleTag({ content: LARGE_TEXT });
             await phone.settle();
             // The app answers a link that it does not know with Home.
             assert.equal(new URL(phone.page.url()).pathname, scene.path.split("?")[0]);

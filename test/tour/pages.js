@@ -5,7 +5,9 @@ const MOST_PAGES = 4;
 const scrollTo = (screenfuls) => {
     const scope = [...document.querySelectorAll("[aria-modal]")].at(-1) ?? document;
     const boxes = [...scope.querySelectorAll("div")].filter(
-        (box) => getComputedStyle(box).overflowY === "auto" && box.checkVisibility(),
+        (box) =>
+            getComputedStyle(box).overflowY === "auto" &&
+            box.checkVisibility({ visibilityProperty: true }),
     );
     // React Native's scroll views replace scrollTo with their own.
     for (const box of boxes)

@@ -19,12 +19,14 @@ const FOLDER = join(import.meta.dirname, "../../screenshots");
 
 const inEveryState = (scene) => {
     const { route, name, data, loads } = scene;
-    if (!loads || data !== "demo") return [scene];
-    const networks = name === route ? Object.keys(NETWORKS) : [];
+    if (data !== "demo") return [scene];
+    const inState = (state, change) => ({ ...scene, name: `${name}.${state}`, ...change });
+    const networks = loads && name === route ? Object.keys(NETWORKS) : [];
     return [
         scene,
-        { ...scene, name: `${name}.long`, data: "long" },
-        ...networks.map((network) => ({ ...scene, name: `${name}.${network}`, network })),
+        inState("large", { large: true }),
+        ...(loads ? [inState("long", { data: "long" })] : []),
+        ...networks.map((network) => inState(network, { network })),
     ];
 };
 
@@ -36,10 +38,10 @@ const report = (title, problem) => {
 const photograph = async (guide, scene) => {
     const phone = await guide.show(scene, SIZES.phone);
     const { page, settle } = phone;
-    // axe is slow, and the other language has the same roles and colours.
-    if (scene.language === "en")
+    // axe is slow, and language and text size change no role or colour.
+    if (scene.language === "en" && !scene.large)
         await expectAccessible(page).catch(({ message }) => report(scene.name, message));
-    for (const size of Object.values(SIZES)) {
+    for (const size of scene.large ? [SIZES.phone] : Object.values(SIZES)) {
         const file = `${scene.language}-${size.width}/${scene.name}`;
         await page.setViewportSize(size);
         await settle();
