@@ -5,8 +5,9 @@ import * as sql from "./sql.js";
 
 const LIFETIME = 30 * DAY;
 
-// Renewing at every call would turn each read into a write to disk.
-const RENEW_AFTER = 10 * MINUTE;
+// Renewing at every call would turn each read into a write to disk, so a renewal also covers the
+// calls of the next few minutes.
+const expiryFrom = (now) => now + LIFETIME + 10 * MINUTE;
 
 export const startSession = ({ db, clock }, user) => {
     if (user.suspendedAt) throw accountSuspended();
@@ -14,7 +15,7 @@ export const startSession = ({ db, clock }, user) => {
     sql.insertSession(db, {
         tokenHash: digest(token),
         userId: user.id,
-        expiresAt: clock.now() + LIFETIME,
+        expiresAt: expiryFrom(clock.now()),
     });
     return { token, user };
 };
@@ -23,8 +24,8 @@ export const userForToken = ({ db, clock }, token) => {
     const now = clock.now();
     const tokenHash = digest(token);
     const user = sql.findSessionUser(db, { tokenHash, now });
-    if (user && now + LIFETIME - user.sessionExpiresAt >= RENEW_AFTER) {
-        sql.extendSession(db, { tokenHash, expiresAt: now + LIFETIME });
+    if (user && user.sessionExpiresAt < now + LIFETIME) {
+        sql.extendSession(db, { tokenHash, expiresAt: expiryFrom(now) });
     }
     return user;
 };

@@ -41,9 +41,10 @@ test("a token lasts 30 days from its last use", async (t) => {
         await travelTo(date);
         return (await call("GET /me", { as: diner })).status;
     };
-    assert.equal(await statusOn("2027-02-07 11:59"), 200);
-    assert.equal(await statusOn("2027-03-09 11:58"), 200);
-    assert.equal(await statusOn("2027-04-08 11:58"), 401);
+    for (const use of ["01-08 12:09", "02-07 12:08", "02-07 12:17", "03-09 12:16"]) {
+        assert.equal(await statusOn(`2027-${use}`), 200, use);
+    }
+    assert.equal(await statusOn("2027-04-08 12:26"), 401);
 });
 
 test("signing out revokes the token", async (t) => {
