@@ -3,6 +3,7 @@ import { LEAD_MINUTES } from "@soraseki/domain/bookable.js";
 import { CANCEL_HOURS, CLASH_HOURS } from "@soraseki/domain/bookingTerms.js";
 import { LIMITS } from "@soraseki/domain/limits.js";
 import { refusal } from "../../http/refusal.js";
+import { writtenDate } from "../../http/writtenDate.js";
 
 // By the answers of `whyNotBookable`.
 export const NOT_BOOKABLE = {
@@ -61,8 +62,8 @@ export const couponGone = refusal(422, "couponGone", {
 });
 
 export const couponUnfit = refusal(422, "couponUnfit", ({ validFrom, validTo }) => ({
-    en: `That coupon is only for visits from ${validFrom} to ${validTo}.`,
-    ja: `このクーポンは${validFrom}〜${validTo}のご来店でのみ使えます。`,
+    en: `That coupon is only for visits from ${writtenDate.en(validFrom)} to ${writtenDate.en(validTo)}.`,
+    ja: `このクーポンは${writtenDate.ja(validFrom)}〜${writtenDate.ja(validTo)}のご来店でのみ使えます。`,
 }));
 
 export const alreadyBookedHere = refusal(422, "alreadyBookedHere", {

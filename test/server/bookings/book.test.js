@@ -96,7 +96,9 @@ test("a coupon must be on offer there, and valid on the date of the visit", asyn
 
     const { id } = given.coupon(restaurant, { validFrom: "2027-01-31", validTo: "2027-01-31" });
     const slotId = given.slot(restaurant, "2027-02-01 00:00").id;
-    assert.equal(refusalOf(await tryBooking({ couponId: id, slotId })), "422 couponUnfit");
+    const tooLate = await tryBooking({ couponId: id, slotId });
+    assert.equal(refusalOf(tooLate), "422 couponUnfit");
+    assert.match(tooLate.body.message, /to 31 January 2027/);
     assert.equal((await tryBooking({ couponId: id })).status, 201);
 });
 

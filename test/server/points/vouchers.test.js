@@ -11,9 +11,10 @@ const startWith = (t, points) => {
         ...api,
         diner,
         convert: (headers) => api.call("POST /vouchers/convert", { as: diner, headers }),
-        redeem: (code, { id, manager } = api.given.restaurant()) =>
+        redeem: (code, { id, manager } = api.given.restaurant(), headers) =>
             api.call("POST /manager/vouchers/redeem", {
                 as: manager,
+                headers,
                 body: { code, restaurantId: id },
             }),
     };
@@ -48,7 +49,12 @@ test("a code has no look-alikes, and is redeemed once however it is typed", asyn
     const restaurant = given.restaurant();
     const { body } = await redeem(` ${inFours(code).toLowerCase()}`, restaurant);
     assert.deepEqual([body.status, body.valueYen, body.restaurantId], ["used", 500, restaurant.id]);
-    assert.equal((await redeem(code)).body.code, "voucherUsed");
+    assert.deepEqual((await redeem(code)).body, {
+        code: "voucherUsed",
+        message: "This voucher was already used on 8 January 2027 at 12:00.",
+    });
+    const inJapanese = await redeem(code, restaurant, { "accept-language": "ja" });
+    assert.match(inJapanese.body.message, /2027年1月8日 12:00/);
     assert.equal((await redeem("AAAA-AAAA-AAAA")).body.code, "unknownVoucher");
 });
 
@@ -59,5 +65,8 @@ test("a voucher is good through the 180th day after its issue", async (t) => {
     await travelTo("2027-07-07 23:59");
     assert.equal((await redeem(first.code)).status, 200);
     await travelTo("2027-07-08 00:00");
-    assert.equal((await redeem(second.code)).body.code, "voucherExpired");
+    assert.deepEqual((await redeem(second.code)).body, {
+        code: "voucherExpired",
+        message: "This voucher has expired. It was good through 7 July 2027.",
+    });
 });
