@@ -55,6 +55,7 @@ export const startDevApi = async ({ PORT }) => {
         ...openDataFolder(folder),
         mail: printingSender("mail"),
         sms: printingSender("SMS"),
+        supportEmail: "support@example.com",
         rateLimits: !flags["no-rate-limit"],
         logger: { level: "warn" },
     });

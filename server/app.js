@@ -24,6 +24,7 @@ export const buildServer = ({
     clock,
     mail,
     sms,
+    supportEmail,
     rateLimits = true,
     trustProxy = false,
     logger = false,
@@ -40,7 +41,16 @@ export const buildServer = ({
         requestTimeout: 5 * MINUTE,
     });
 
-    app.decorate("context", { db, photoFolder, clock, mail, sms, rateLimits, log: app.log });
+    app.decorate("context", {
+        db,
+        photoFolder,
+        clock,
+        mail,
+        sms,
+        supportEmail,
+        rateLimits,
+        log: app.log,
+    });
     app.decorate("jobs", createJobs(app.context));
     app.addHook("onClose", () => app.jobs.stop());
 

@@ -19,6 +19,7 @@ const configSchema = z
             .optional(),
         SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
         MAIL_FROM: z.string().includes("@").optional(),
+        SUPPORT_EMAIL: z.email().optional(),
     })
     .refine(
         ({ SMTP_URL, MAIL_FROM }) => !SMTP_URL === !MAIL_FROM,

@@ -20,6 +20,7 @@ await runCommand(async (config) => {
         photoFolder,
         clock: systemClock,
         mail: config.SMTP_URL && createSmtpMail({ url: config.SMTP_URL, from: config.MAIL_FROM }),
+        supportEmail: config.SUPPORT_EMAIL,
         trustProxy: config.TRUST_PROXY,
         logger: loggerAt(config.LOG_LEVEL),
     });

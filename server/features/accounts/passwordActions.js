@@ -41,7 +41,7 @@ export const issueResetCode = ({ db, clock }, { id }) => {
 
 // Answers the same whether or not the account exists.
 export const requestReset = (context, { email }, language) => {
-    const { db, clock, mail, log } = context;
+    const { db, clock, mail, supportEmail, log } = context;
     const user = mail && findUserByEmail(db, email);
     const lastIssued = (user && sql.findResetCode(db, user.id)?.issuedAt) ?? -Infinity;
     if (user && clock.now() - lastIssued >= RESEND_AFTER) {
@@ -50,7 +50,7 @@ export const requestReset = (context, { email }, language) => {
             (err) => log.warn({ err }, "A reset code was not sent"),
         );
     }
-    return { sendsMail: Boolean(mail) };
+    return { sendsMail: Boolean(mail), supportEmail };
 };
 
 export const resetPassword = async (context, { email, code, password }) => {

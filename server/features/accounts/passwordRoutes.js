@@ -24,7 +24,7 @@ export default async (app) => {
         access: "public",
         config: COSTLY,
         body: resetRequestSchema,
-        returns: z.object({ sendsMail: z.boolean() }),
+        returns: z.object({ sendsMail: z.boolean(), supportEmail: z.string().optional() }),
         handle: ({ body, language }) => requestReset(context, body, language),
     });
 

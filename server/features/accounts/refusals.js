@@ -1,4 +1,5 @@
 import { refusal } from "../../http/refusal.js";
+import { askSupport } from "../../http/support.js";
 
 export const emailTaken = refusal(409, "emailTaken", {
     en: "An account with this email address already exists. Sign in instead.",
@@ -10,10 +11,10 @@ export const wrongCredentials = refusal(401, "wrongCredentials", {
     ja: "メールアドレスまたはパスワードが違います。",
 });
 
-export const accountSuspended = refusal(403, "accountSuspended", {
-    en: "This account has been suspended.",
-    ja: "このアカウントは利用停止中です。",
-});
+export const accountSuspended = refusal(403, "accountSuspended", (supportEmail) => ({
+    en: `This account has been suspended. ${askSupport(supportEmail).en}`,
+    ja: `このアカウントは利用停止中です。${askSupport(supportEmail).ja}`,
+}));
 
 // Not a 401, which would sign the caller out.
 export const wrongPassword = refusal(403, "wrongPassword", {

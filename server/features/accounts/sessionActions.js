@@ -9,8 +9,8 @@ const LIFETIME = 30 * DAY;
 // calls of the next few minutes.
 const expiryFrom = (now) => now + LIFETIME + 10 * MINUTE;
 
-export const startSession = ({ db, clock }, user) => {
-    if (user.suspendedAt) throw accountSuspended();
+export const startSession = ({ db, clock, supportEmail }, user) => {
+    if (user.suspendedAt) throw accountSuspended(supportEmail);
     const token = randomToken();
     sql.insertSession(db, {
         tokenHash: digest(token),

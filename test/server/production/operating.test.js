@@ -9,7 +9,7 @@ const START = ["server/main.js"];
 
 test("the production server, on an empty folder", async (t) => {
     const DATA_DIR = temporaryFolder(t);
-    const server = await startProgram(START, { DATA_DIR });
+    const server = await startProgram(START, { DATA_DIR, SUPPORT_EMAIL: "help@example.com" });
     t.after(() => server.stop());
     const post = (path, body) =>
         fetch(server.url + path, {
@@ -36,6 +36,17 @@ test("the production server, on an empty folder", async (t) => {
         assert.match((await makeAdmin("nobody@example.com")).output, /No account has/);
         assert.equal((await makeAdmin(" AOI@example.com")).code, 0);
         assert.equal((await (await get("/me")).json()).role, "admin");
+    });
+
+    await t.test("gives its support address to those who cannot sign in", async () => {
+        const { db } = openDataFolder(DATA_DIR);
+        db.exec("UPDATE users SET suspendedAt = 1").close();
+        const { message } = await (await post("/auth/signin", account)).json();
+        assert.match(message, /suspended.* contact help@example\.com/);
+        assert.deepEqual(await (await post("/auth/reset-code", account)).json(), {
+            sendsMail: false,
+            supportEmail: "help@example.com",
+        });
     });
 
     await t.test("names its port to a second server that wants it", async () => {
