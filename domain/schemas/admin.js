@@ -1,8 +1,5 @@
 import { z } from "zod";
-import { LIMITS } from "../limits.js";
-import { optional, paragraphs } from "./fields.js";
-
-const reason = paragraphs({ max: LIMITS.reason });
+import { optional, reason } from "./fields.js";
 
 const optionalReason = z.object({ reason: optional(reason) });
 

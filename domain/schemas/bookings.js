@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { LIMITS } from "../limits.js";
-import { optional, paragraphs, partySize, recordId } from "./fields.js";
+import { optional, paragraphs, partySize, reason, recordId } from "./fields.js";
 
 export const bookingSchema = z.object({
     slotId: recordId,
@@ -9,8 +9,6 @@ export const bookingSchema = z.object({
     couponId: optional(recordId),
     note: optional(paragraphs({ min: 0, max: LIMITS.note })),
 });
-
-const reason = paragraphs({ max: LIMITS.reason });
 
 export const restaurantCancelSchema = z.object({ reason });
 

@@ -55,27 +55,47 @@ export const paragraphs = ({ min = 1, max }) =>
 
 export const line = ({ min = 1, max }) => withLength(z.string().overwrite(tidyLine), { min, max });
 
-// "３，８００円" is 3800. Anything else stays text, and so is refused as not a number.
-const readNumber = (typed) => {
-    const digits = compactAscii(typed).replace(/^[¥\\]|,(?=\d{3})|(円|yen|名|人|席|分|m)$/gi, "");
-    return /^[-+]?\d+(\.\d+)?$/.test(digits) ? Number(digits) : digits;
+// Anything else stays text, and so is refused as not a number.
+const readDecimal = (typed) => {
+    const digits = compactAscii(typed);
+    return /^[-+]?(\d+|\d*\.\d+)$/.test(digits) ? Number(digits) : digits;
 };
 
-export const decimal = (min, max) => tidied(readNumber, z.number().min(min).max(max));
+const UNITS = /^[¥\\]|(円|yen|名様?|人|席|分|min|m|-)?(\(税込み?\))?$/gi;
 
-export const integer = (min, max) => tidied(readNumber, z.number().min(min).max(max).int());
+// "３，８００円" is 3800. So is "3.800", as much of Europe writes it: "3.000" never means 3.
+const readCount = (typed) => {
+    const digits = compactAscii(typed).replace(UNITS, "");
+    const isGrouped = /^[1-9]\d{0,2}([,、.]\d{3})+$/.test(digits);
+    return readDecimal(isGrouped ? digits.replace(/\D/g, "") : digits);
+};
+
+export const decimal = (min, max) => tidied(readDecimal, z.number().min(min).max(max));
+
+export const integer = (min, max) => tidied(readCount, z.number().min(min).max(max).int());
+
+export const position = { lat: decimal(-90, 90), lng: decimal(-180, 180) };
 
 export const recordId = z.string().trim().min(1).max(40);
 
+export const reason = paragraphs({ max: LIMITS.reason });
+
 export const partySize = integer(1, LIMITS.party);
 
+// A Japanese keyboard types 。 for a dot.
 export const email = tidied(
-    (typed) => typed.normalize("NFKC").trim().toLowerCase(),
+    (typed) => compactAscii(typed).replaceAll("。", ".").toLowerCase(),
     z.email().max(254),
 );
 
+// With no 0 or country code before it, a number could be from anywhere: Virginia's 703-555-0123
+// is not Japan's 070-3555-0123, where a stranger would get the diner's messages.
 export const anyPhone = readWith(
-    (typed) => parsePhone(typed)?.number,
+    (typed) => {
+        const phone = parsePhone(typed);
+        const isBare = compactAscii(typed).replace(/\D/g, "") === phone?.nationalNumber;
+        return isBare ? undefined : phone?.number;
+    },
     saying(
         "Enter a phone number, with + and the country code if it is not Japanese",
         "電話番号を正しく入力してください（海外の番号は+と国番号から）",

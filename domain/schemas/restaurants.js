@@ -25,8 +25,6 @@ const recordSchemas = ({ fields, defaults, rules }) => {
     };
 };
 
-const position = { lat: field.decimal(-90, 90), lng: field.decimal(-180, 180) };
-
 const restaurantName = field.line({ max: LIMITS.restaurantName });
 const stationName = field.line({ max: LIMITS.stationName });
 
@@ -44,12 +42,12 @@ export const profileSchemas = recordSchemas({
         budgetBand: z.enum(BUDGET_BANDS),
         phone: field.japanesePhone,
         address: field.line({ max: LIMITS.address }),
-        ...position,
+        ...field.position,
         nearestStation: z
             .object({
                 name: stationName,
                 nameLatin: field.optional(stationName),
-                ...position,
+                ...field.position,
                 walkMeters: field.optional(walkMetersSchema),
                 walkMinutes: field.optional(field.integer(0, walkMinutesFor(LIMITS.walkMeters))),
             })
@@ -111,17 +109,38 @@ export const couponSchemas = recordSchemas({
     ],
 });
 
+const isOnNextDay = (typed) => /^(翌|(2[4-9]|3[0-5])(\D|\d\d|$))/.test(compactAscii(typed));
+
 // Friday's "25:00" would otherwise be stored as 01:00 on Friday, a day early.
 const openingTime = z
     .string()
     .refine(
-        (typed) => !/^(翌|(2[4-9]|3[0-5])(\D|\d\d|$))/.test(compactAscii(typed)),
+        (typed) => !isOnNextDay(typed),
         saying(
             "Put hours that open after midnight under the next day",
             "深夜0時以降に始まる営業は、翌日の欄に入力してください",
         ),
     )
     .pipe(field.timeOfDay);
+
+// "9:00–翌10:00" would otherwise be stored as one hour. Only what was typed can tell them apart.
+const refuseOverADay = (typed, context) => {
+    const opens = openingTime.safeParse(typed?.opens).data;
+    const closes = field.timeOfDay.safeParse(typed?.closes).data;
+    if (closes > opens && isOnNextDay(typed.closes)) {
+        context.addIssue({
+            code: "custom",
+            path: ["closes"],
+            ...saying("Close within 24 hours of opening", "開店から24時間以内にしてください"),
+        });
+    }
+    return typed;
+};
+
+const periodSchema = z.preprocess(
+    refuseOverADay,
+    z.object({ weekday: field.integer(0, 6), opens: openingTime, closes: field.timeOfDay }),
+);
 
 const refuseOverlaps = (hours, context) =>
     hours.forEach((period, index) => {
@@ -140,9 +159,7 @@ const refuseOverlaps = (hours, context) =>
 export const scheduleSchema = z.object({
     // Piped, so that only a short list of valid periods is compared.
     hours: z
-        .array(
-            z.object({ weekday: field.integer(0, 6), opens: openingTime, closes: field.timeOfDay }),
-        )
+        .array(periodSchema)
         .max(LIMITS.openingPeriods)
         .pipe(z.any().superRefine(refuseOverlaps)),
     closedDates: z.array(field.calendarDate).max(LIMITS.closedDates).optional(),

@@ -5,7 +5,7 @@ import { LIMITS } from "../limits.js";
 import { SORTS, WIDEST_RADIUS } from "../search.js";
 import { compactAscii } from "../text.js";
 import { wallClock } from "../time.js";
-import { dateOrToday, decimal, line, partySize, readWith, timeOfDay } from "./fields.js";
+import { dateOrToday, decimal, line, partySize, position, readWith, timeOfDay } from "./fields.js";
 import { saying } from "./issues.js";
 
 const spelledAs = (choices, typed) => {
@@ -57,19 +57,16 @@ const timeZone = readWith(
     ),
 );
 
-const latitude = decimal(-90, 90);
-const longitude = decimal(-180, 180);
-
 export const searchSort = oneOf(SORTS);
 
-export const viewpointSchema = z.object({ lat: latitude, lng: longitude, tz: timeZone }).partial();
+export const viewpointSchema = z.object({ ...position, tz: timeZone }).partial();
 
 // With `west` greater than `east`, the area crosses the date line.
 export const boundsSchema = z.object({
-    north: latitude,
-    south: latitude,
-    east: longitude,
-    west: longitude,
+    north: position.lat,
+    south: position.lat,
+    east: position.lng,
+    west: position.lng,
 });
 
 export const searchFiltersSchema = viewpointSchema

@@ -1,5 +1,5 @@
 import { LIMITS } from "@soraseki/domain/limits.js";
-import { decimal, integer, line } from "@soraseki/domain/schemas/fields.js";
+import { integer, line, position } from "@soraseki/domain/schemas/fields.js";
 import { z } from "zod";
 import { listOf, wholeList } from "../../http/paging.js";
 import { nearestStations, searchPlaces } from "./actions.js";
@@ -22,11 +22,7 @@ export default async (app) => {
     app.endpoint("GET /places/nearest", {
         summary: "The stations nearest to a position",
         access: "public",
-        querystring: z.object({
-            lat: decimal(-90, 90),
-            lng: decimal(-180, 180),
-            limit: limit.default(5),
-        }),
+        querystring: z.object({ ...position, limit: limit.default(5) }),
         returns: listOf(nearbyStationResponse),
         handle: ({ query }) => wholeList(nearestStations(query, query.limit)),
     });
