@@ -15,13 +15,7 @@ const photosIn = (db) => uploadIds(db).flatMap((id) => Object.values(photoFiles(
 
 // Photos are copied before the snapshot and after it, so that those it names are all there even
 // if the server adds or deletes some meanwhile. Returns how many photo files it names.
-export const backUp = async ({ db, photoFolder }, folder) => {
-    if (existsSync(folder) && (await readdir(folder)).length > 0) {
-        throw new Error(
-            `${folder} is not empty. Give a new folder, so that nothing is overwritten.`,
-        );
-    }
-    const target = dataPaths(folder);
+const copyData = async (db, photoFolder, target) => {
     await mkdir(target.photoFolder, { recursive: true, mode: 0o700 });
     const copied = new Set();
     const copy = async (file) => {
@@ -41,4 +35,16 @@ export const backUp = async ({ db, photoFolder }, folder) => {
 
     await rename(unfinished, target.databaseFile);
     return needed.length;
+};
+
+export const backUp = async (dataFolder, folder) => {
+    if (existsSync(folder) && (await readdir(folder)).length > 0) {
+        throw new Error(
+            `${folder} is not empty. Give a new folder, so that nothing is overwritten.`,
+        );
+    }
+    const { databaseFile, photoFolder } = dataPaths(dataFolder);
+    // Opened without migrating, so that the release that wrote it can still open the copy.
+    const db = new Database(databaseFile);
+    return copyData(db, photoFolder, dataPaths(folder)).finally(() => db.close());
 };

@@ -1,8 +1,8 @@
 import { resolve } from "node:path";
 import { backUp } from "../backup.js";
-import { runOnData } from "./runCommand.js";
+import { runOnFolder } from "./runCommand.js";
 
-await runOnData("npm run backup -- FOLDER", async (context, folder) => {
-    const files = await backUp(context, folder);
+await runOnFolder("npm run backup -- FOLDER", async (dataFolder, folder) => {
+    const files = await backUp(dataFolder, folder);
     return `Copied the database and ${files} photo files to ${resolve(folder)}`;
 });

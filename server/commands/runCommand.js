@@ -13,8 +13,8 @@ export const runCommand = async (command) => {
     }
 };
 
-// A command with one argument, on the data of a server that may be running.
-export const runOnData = (usage, command) =>
+// A command with one argument, on the data folder of a server that may be running.
+export const runOnFolder = (usage, command) =>
     runCommand(async ({ DATA_DIR }) => {
         const [argument, ...extra] = process.argv.slice(2);
         if (!argument || extra.length > 0) throw new Error(`Usage: ${usage}`);
@@ -23,7 +23,13 @@ export const runOnData = (usage, command) =>
                 `There is no database in ${DATA_DIR}. Set DATA_DIR to the server's folder.`,
             );
         }
-        const context = { ...openDataFolder(DATA_DIR), clock: systemClock };
-        console.log(await command(context, argument));
+        console.log(await command(DATA_DIR, argument));
+    });
+
+export const runOnData = (usage, command) =>
+    runOnFolder(usage, (folder, argument) => {
+        const context = { ...openDataFolder(folder), clock: systemClock };
+        const answer = command(context, argument);
         context.db.close();
+        return answer;
     });

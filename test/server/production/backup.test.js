@@ -2,6 +2,8 @@ import assert from "node:assert/strict";
 import { readdirSync } from "node:fs";
 import { test } from "node:test";
 import { seedDemo } from "@soraseki/dev/demo/seed.js";
+import { dataPaths } from "@soraseki/server/dataFolder.js";
+import Database from "better-sqlite3";
 import { startApi } from "../../support/api.js";
 import { runProgram, temporaryFolder } from "../../support/programs.js";
 
@@ -40,4 +42,17 @@ test("a backup taken under booking load restores whole", async (t) => {
     assert.equal(restored.db.prepare(unaccounted).pluck().get(), 0);
     assert.deepEqual(readdirSync(restored.photoFolder), readdirSync(api.photoFolder));
     assert.deepEqual(await restored.ok("GET /home"), await api.ok("GET /home"));
+});
+
+test("a backup leaves an earlier release's database in its format", async (t) => {
+    const [DATA_DIR, folder] = [temporaryFolder(t), temporaryFolder(t)];
+    const earlier = new Database(dataPaths(DATA_DIR).databaseFile);
+    earlier.exec("CREATE TABLE uploads (id); PRAGMA user_version = 2");
+
+    const { code, output } = await runProgram(["server/commands/backup.js", folder], { DATA_DIR });
+    assert.equal(code, 0, output);
+    for (const db of [earlier, new Database(dataPaths(folder).databaseFile)]) {
+        assert.equal(db.pragma("user_version", { simple: true }), 2);
+        db.close();
+    }
 });
