@@ -16,7 +16,7 @@ const photosIn = (db) => uploadIds(db).flatMap((id) => Object.values(photoFiles(
 // Photos are copied before the snapshot and after it, so that those it names are all there even
 // if the server adds or deletes some meanwhile. Returns how many photo files it names.
 const copyData = async (db, photoFolder, target) => {
-    await mkdir(target.photoFolder, { recursive: true, mode: 0o700 });
+    await mkdir(target.photoFolder, { recursive: true });
     const copied = new Set();
     const copy = async (file) => {
         await copyFile(join(photoFolder, file), join(target.photoFolder, file));

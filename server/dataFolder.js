@@ -9,6 +9,6 @@ export const dataPaths = (folder) => ({
 
 export const openDataFolder = (folder) => {
     const { databaseFile, photoFolder } = dataPaths(folder);
-    mkdirSync(photoFolder, { recursive: true, mode: 0o700 });
+    mkdirSync(photoFolder, { recursive: true });
     return { db: openDatabase(databaseFile), photoFolder };
 };

@@ -5,6 +5,8 @@ import { systemClock } from "../services/clock.js";
 
 // An operator needs the reason for a failure, not a stack trace.
 export const runCommand = async (command) => {
+    // The database holds password hashes and phone numbers, whoever may look in its folder.
+    process.umask(0o077);
     try {
         await command(readConfig(process.env));
     } catch (error) {

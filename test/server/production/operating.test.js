@@ -1,4 +1,6 @@
 import assert from "node:assert/strict";
+import { readdirSync, statSync } from "node:fs";
+import { join } from "node:path";
 import { test } from "node:test";
 import { openDataFolder } from "@soraseki/server/dataFolder.js";
 import { markAsDemo } from "@soraseki/server/db/marks.js";
@@ -28,6 +30,13 @@ test("the production server, on an empty folder", async (t) => {
         assert.equal(reply.headers.get("cache-control"), "no-store");
         assert.equal((await (await get("/restaurants")).json()).total, 0);
         assert.equal((await post("/dev/clock", {})).status, 404);
+    });
+
+    await t.test("keeps its files from the machine's other users", () => {
+        const files = readdirSync(DATA_DIR);
+        assert.ok(files.includes("soraseki.db"));
+        for (const file of files)
+            assert.equal(statSync(join(DATA_DIR, file)).mode & 0o077, 0, file);
     });
 
     await t.test("sees an admin made while it runs", async () => {
