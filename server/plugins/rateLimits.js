@@ -11,13 +11,23 @@ const tooManyRequests = refusal(429, "tooManyRequests", ({ max, ttl }) => {
     };
 });
 
-// Loose, since a carrier puts many phones behind one address. A costly route sets a tighter
+// Loose, since a carrier puts many phones behind one address. A costly route adds a tighter
 // `config.rateLimit`.
 export default fastifyPlugin(async (app) => {
     if (!app.context.rateLimits) return;
     await app.register(rateLimit, {
+        global: false,
         max: 3000,
         timeWindow: MINUTE,
         errorResponseBuilder: (request, limit) => tooManyRequests(limit),
+    });
+
+    // The plugin's own hook is a route's, and so misses unknown paths and refused callers.
+    const count = app.createRateLimit();
+    app.addHook("onRequest", async (request, reply) => {
+        const limit = await count(request);
+        if (!limit.isExceeded) return;
+        reply.header("retry-after", limit.ttlInSeconds);
+        throw tooManyRequests(limit);
     });
 });

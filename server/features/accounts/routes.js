@@ -72,6 +72,7 @@ export default async (app) => {
     app.endpoint("DELETE /me", {
         summary: "Delete the account, cancelling its upcoming bookings",
         access: "signedIn",
+        config: COSTLY,
         body: deletionSchema,
         handle: ({ user, body, ip }) => deleteAccount(context, user, body, ip),
     });

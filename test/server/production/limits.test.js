@@ -70,3 +70,15 @@ test("a forwarded address counts for rate limits only from a trusted proxy", asy
     assert.deepEqual(await statusesWith(["loopback"]), [204, 204, 429]);
     assert.deepEqual(await statusesWith(undefined), [204, 429, 429]);
 });
+
+test("refused calls and unknown paths count towards an address's 3,000 a minute", async (t) => {
+    const { call } = startApi(t, { rateLimits: true });
+    // The limiter reads the machine's clock.
+    t.mock.method(Date, "now", () => 1);
+    for (let sent = 0; sent < 3000; sent += 2) {
+        assert.equal((await call("GET /me")).status, 401);
+        assert.equal((await call("GET /nowhere")).status, 404);
+    }
+    const { status, headers } = await call("GET /health");
+    assert.deepEqual([status, headers["retry-after"]], [429, "60"]);
+});
