@@ -1,3 +1,4 @@
+import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import swagger from "@fastify/swagger";
@@ -6,6 +7,8 @@ import { openDatabase } from "@soraseki/server/db/open.js";
 import { z } from "zod";
 
 export const OPENAPI_FILE = join(import.meta.dirname, "../docs/openapi.generated.json");
+
+const { version } = createRequire(import.meta.url)("../package.json");
 
 // A codec's input side is its form on the wire, in responses too.
 const described = (schema) => {
@@ -53,7 +56,7 @@ export const openApiText = async () => {
             server.register(swagger, {
                 openapi: {
                     openapi: "3.1.0",
-                    info: { title: "Soraseki API", version: "1.0.0" },
+                    info: { title: "Soraseki API", version },
                     components: { securitySchemes: { token: { type: "http", scheme: "bearer" } } },
                 },
                 transform: describeRoute,

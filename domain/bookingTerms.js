@@ -2,7 +2,7 @@
 import { isCouponValidOn } from "./coupons.js";
 import { HOUR, japanDate } from "./time.js";
 
-export const ANSWER_HOURS = 24;
+const ANSWER_HOURS = 24;
 export const CANCEL_HOURS = 2;
 export const CLASH_HOURS = 2;
 export const REMINDER_HOURS = 3;

@@ -25,15 +25,13 @@ export const periodsOpeningOn = ({ hours, closedDates = [] }, date) =>
     closedDates.includes(date) ? [] : hours.filter(({ weekday }) => weekday === weekdayOf(date));
 
 // Opening is inclusive and closing exclusive.
-export const periodOpenAt = (schedule, instant, zone) => {
+export const isOpenAt = (schedule, instant, zone) => {
     const { date, time } = wallClock(instant, zone);
     const openedOn = (day, minute) =>
-        periodsOpeningOn(schedule, day).find((period) => {
+        periodsOpeningOn(schedule, day).some((period) => {
             const { from, until } = periodSpan(period);
             return from <= minute && minute < until;
         });
     const minute = minutesOf(time);
-    return openedOn(date, minute) ?? openedOn(addDays(date, -1), minute + MINUTES_IN_DAY);
+    return openedOn(date, minute) || openedOn(addDays(date, -1), minute + MINUTES_IN_DAY);
 };
-
-export const isOpenAt = (schedule, instant, zone) => Boolean(periodOpenAt(schedule, instant, zone));

@@ -20,25 +20,15 @@ const spotIn = ({ lat, lng, address }, turn) => {
     };
 };
 
-const BOOKING_STYLES = [
-    "instant",
-    "instant",
-    "instant",
-    "instant",
-    "instant",
-    "instant",
-    "instant",
-    "request",
-    "instant",
-    "instant",
-    "request",
-    "instant",
-    "phone",
-    "request",
-    "instant",
-    "phone",
-    "request",
-];
+// By place in each run of 17; the others book instantly.
+const BOOKING_STYLES = {
+    7: "request",
+    10: "request",
+    12: "phone",
+    13: "request",
+    15: "phone",
+    16: "request",
+};
 
 // The demo's restaurants, the same at every run.
 export const planCatalogue = () => {
@@ -52,7 +42,7 @@ export const planCatalogue = () => {
         const { tradition, prefix } = cuisine;
         namesUsed[tradition] ??= 0;
         const house = inTurn(HOUSE_NAMES[tradition], namesUsed[tradition]++);
-        const bookingStyle = inTurn(BOOKING_STYLES, number);
+        const bookingStyle = BOOKING_STYLES[number % 17] ?? "instant";
         return {
             number,
             round,

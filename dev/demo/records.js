@@ -4,7 +4,7 @@ import { timersFor } from "@soraseki/domain/bookingTerms.js";
 import { pointsFor } from "@soraseki/domain/points.js";
 import { diningDayOf } from "@soraseki/domain/time.js";
 import { one } from "@soraseki/server/db/statements.js";
-import { readableCode } from "@soraseki/server/services/secrets.js";
+import { newReference } from "@soraseki/server/features/bookings/bookActions.js";
 
 const stored = (value) => {
     if (typeof value === "boolean") return Number(value);
@@ -47,7 +47,7 @@ export const addSlot = ({ db }, restaurant, slot) =>
 const bookingWith = one("SELECT id FROM bookings WHERE reference = ?");
 
 const unusedReference = (db) => {
-    const reference = `${readableCode(3)}-${readableCode(3)}`;
+    const reference = newReference();
     return bookingWith(db, reference) ? unusedReference(db) : reference;
 };
 

@@ -73,7 +73,7 @@ const addPlanned = (context, plan, { manager, reporter, group }) => {
 };
 
 // Fills an empty database, and gives the test logins' accounts with a token each. A smaller
-// `size` is quicker, and keeps the restaurants nearest to Tokyo Station.
+// `size` is quicker, and keeps the restaurants nearest to Tokyo Station. No mail or SMS is queued.
 export const seedDemo = async ({ mail, sms, ...context }, { size } = {}) => {
     const { db, clock, photoFolder } = context;
     const [passwordHash] = await Promise.all([

@@ -27,8 +27,8 @@ export const pageOf = (rows, limit, keyOf = (row) => [row.id]) => ({
 });
 
 // A page by falling id. `select({ before, limit })` gives the rows whose id is below `before`.
-export const newestFirst = ({ limit, cursor: [before] = [Infinity] }, select) =>
-    pageOf(select({ before, limit: limit + 1 }), limit);
+export const newestFirst = ({ limit, cursor: [before] = [Infinity] }, select, keyOf) =>
+    pageOf(select({ before, limit: limit + 1 }), limit, keyOf);
 
 export const wholeList = (items) => ({ items, nextCursor: null });
 

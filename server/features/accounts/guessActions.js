@@ -2,7 +2,7 @@ import { normalizeIP } from "@fastify/rate-limit";
 import { MINUTE } from "@soraseki/domain/time.js";
 import { passwordMatches } from "../../services/passwords.js";
 import { digest } from "../../services/secrets.js";
-import * as sql from "./passwordSql.js";
+import * as sql from "./guessSql.js";
 import { tooManyGuesses, wrongPassword } from "./refusals.js";
 import { findUserByEmail } from "./sql.js";
 

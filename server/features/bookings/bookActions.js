@@ -35,9 +35,11 @@ const checkOtherBookings = (db, diner, slot, now) => {
     if (ahead.length >= LIMITS.upcomingBookings) throw refuse.tooManyBookings();
 };
 
+export const newReference = () => `${readableCode(3)}-${readableCode(3)}`;
+
 // References are short enough to read out, so now and then one is already taken.
 const insertWithReference = (db, booking) =>
-    sql.insertBooking(db, { ...booking, reference: `${readableCode(3)}-${readableCode(3)}` }) ??
+    sql.insertBooking(db, { ...booking, reference: newReference() }) ??
     insertWithReference(db, booking);
 
 const placeBooking = (context, diner, input) => {

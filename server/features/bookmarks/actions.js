@@ -1,15 +1,16 @@
-import { pageOf } from "../../http/paging.js";
+import { newestFirst } from "../../http/paging.js";
 import { couponsOf, liveRestaurant } from "../restaurants/actions.js";
 import * as sql from "./sql.js";
 
-export const listBookmarks = ({ db, clock }, user, { limit, cursor: [before] = [Infinity] }) => {
-    const rows = sql.savedRestaurants(db, { userId: user.id, before, limit: limit + 1 });
-    return pageOf(
-        rows.map((row) => ({ ...row, coupons: couponsOf(db, row.id, clock.now()) })),
-        limit,
+export const listBookmarks = ({ db, clock }, user, paging) =>
+    newestFirst(
+        paging,
+        (window) =>
+            sql
+                .savedRestaurants(db, { userId: user.id, ...window })
+                .map((row) => ({ ...row, coupons: couponsOf(db, row.id, clock.now()) })),
         ({ bookmarkId }) => [bookmarkId],
     );
-};
 
 export const bookmarkedIds = ({ db }, user) =>
     sql.bookmarksOf(db, { userId: user.id }).map(({ restaurantId }) => restaurantId);

@@ -1,6 +1,6 @@
 import { upcomingAfter } from "@soraseki/domain/bookingStatus.js";
 import { addDays, japanDate } from "@soraseki/domain/time.js";
-import { pageOf } from "../../http/paging.js";
+import { newestFirst } from "../../http/paging.js";
 import { found, refusal } from "../../http/refusal.js";
 import { photoUrls } from "../../services/photoUrls.js";
 import { userForToken } from "../accounts/sessionActions.js";
@@ -40,11 +40,8 @@ export const withPhotos = (report) => {
     return { ...report, photos, photoUrls: photos.map(({ url }) => url) };
 };
 
-export const reportsOf = (
-    db,
-    id,
-    { limit = REPORTS_ON_PAGE, cursor: [before] = [Infinity] } = {},
-) => pageOf(sql.publishedReportsOf(db, { id, before, limit: limit + 1 }).map(withPhotos), limit);
+export const reportsOf = (db, id, paging = { limit: REPORTS_ON_PAGE }) =>
+    newestFirst(paging, (window) => sql.publishedReportsOf(db, { id, ...window }).map(withPhotos));
 
 export const detailsOf = (db, id, now) => ({
     ...scheduleOf(db, id, now),

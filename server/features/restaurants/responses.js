@@ -1,4 +1,5 @@
 import { BUDGET_BANDS } from "@soraseki/domain/budget.js";
+import { PHOTO_KINDS } from "@soraseki/domain/schemas/photos.js";
 import { z } from "zod";
 import { flag, id, instant, json } from "../../http/wire.js";
 import { photoUrls, uploadIdIn } from "../../services/photoUrls.js";
@@ -49,7 +50,7 @@ export const scheduleResponse = z.object({
 export const photoResponse = pictureResponse.extend({
     id,
     restaurantId: id,
-    kind: z.enum(["food", "interior", "exterior"]),
+    kind: z.enum(PHOTO_KINDS),
     order: z.number(),
 });
 

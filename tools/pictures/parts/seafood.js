@@ -29,7 +29,7 @@ export const BREAM = striped(
     { slant: 0.6, strength: 0.5 },
 );
 export const PRAWN = striped("#fbe2cc", "#f0521e", 24, { width: 0.7, strength: 0.95 });
-export const BATTER = {
+const BATTER = {
     paint: mottled(22, "#dc9f3c", "#f2cc74", "#fbe9b0"),
     rough: 8,
     ragged: 15,

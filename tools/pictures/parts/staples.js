@@ -1,17 +1,8 @@
 import { between, clouds, jitter, noise, pick, times } from "../random.js";
-import {
-    charred,
-    ease,
-    edged,
-    layered,
-    mottled,
-    ringed,
-    spoked,
-    striped,
-} from "../relief/paints.js";
+import { charred, ease, edged, layered, mottled, ringed, striped } from "../relief/paints.js";
 import { polar, scatter } from "./arrange.js";
 
-export const EGG_NOODLES = ["#f3d57c", "#eec964", "#f7e094"];
+const EGG_NOODLES = ["#f3d57c", "#eec964", "#f7e094"];
 
 /** A mound of separate grains. */
 export const rice = (pen, w, h = w, { paints = ["#fbf8ef", "#f5f0e2"], tall = 26 } = {}) => {
@@ -204,20 +195,6 @@ export const enoki = (pen) =>
             lift: between(14, 26),
         });
         pen.at(x, y).shape({ w: 6.5, tall: 7, paint: "#f8ebc6" });
-    });
-
-export const tomatoSlice = (pen) =>
-    pen.shape({
-        w: 60,
-        tall: 12,
-        bevel: 5,
-        bump: 0.8,
-        gloss: 1,
-        paint: layered(
-            "#e23a20",
-            spoked(mottled(6, "#a81c0c", "#c9300f", "#f0a838"), "#ea5434", 5, 0.5),
-            ({ out }) => ease(0.3, 0.22, Math.abs(out - 0.52)),
-        ),
     });
 
 export const asparagus = (pen) => {

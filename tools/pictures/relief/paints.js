@@ -23,7 +23,7 @@ export const ease = (from, to, value) => {
     return share * share * (3 - 2 * share);
 };
 
-export const mix = (under, over, share, spot) => {
+const mix = (under, over, share, spot) => {
     if (share <= 0) return rgb(under, spot);
     if (share >= 1) return rgb(over, spot);
     const a = rgb(under, spot);
