@@ -58,9 +58,9 @@ const figuresFor = (stations) => {
 
 const inRegion = (name) => nationwide.filter(({ region }) => region === name);
 console.table({
+    "Greater Tokyo, English names": figuresFor([...signs.values()]),
     Kanto: figuresFor(inRegion("Kanto")),
     Kansai: figuresFor(inRegion("Kansai")),
     Elsewhere: figuresFor(inRegion(undefined)),
     "Opened since 2018": figuresFor(nationwide.filter((station) => station.open_date >= "2018")),
-    "Greater Tokyo, English names": figuresFor([...signs.values()]),
 });

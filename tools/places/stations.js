@@ -14,7 +14,7 @@ export const nearestTo = (point, places) =>
     );
 
 const closedStopIds = () =>
-    readList("closed").flatMap(({ line, from, to }) => {
+    readList("closed").flatMap(({ line, from, to = from }) => {
         const { stations } = lines.find(({ name }) => name.ja === line);
         const ends = [from, to].map((end) => stations.findIndex(({ name }) => name.ja === end));
         if (ends.includes(-1)) throw new Error(`${line} does not run from ${from} to ${to}`);
@@ -92,10 +92,19 @@ const rename = (stops) => {
     }
 };
 
+const move = (stops) => {
+    for (const { lat, lng, ...row } of readList("moved")) {
+        for (const stop of placesNamed(stops, row)) {
+            Object.assign(stop, { lat: Number(lat), lng: Number(lng) });
+        }
+    }
+};
+
 export const readStations = () => {
     const stops = readStops();
     completeAddresses(stops);
     rename(stops);
+    move(stops);
 
     return groupStops(stops).map((group) => ({
         ...middleOf(group),

@@ -3,9 +3,16 @@ import { stationsAround } from "./byDistance.js";
 import { placesMatching } from "./byName.js";
 import { catalogue } from "./catalogue.js";
 
+// Signs and maps often add a landmark in brackets: 獨協大学前〈草加松原〉. But brackets may also hold
+// a prefecture, so the whole text is tried first.
+const placesNamed = (query) => {
+    const places = placesMatching(query);
+    return places.length > 0 ? places : placesMatching(query.replace(/[(（〈<＜].*/, ""));
+};
+
 // With nothing typed, the best-known dining areas.
 export const searchPlaces = (query, limit) =>
-    (query?.trim() ? placesMatching(query) : catalogue().featured).slice(0, limit);
+    (query?.trim() ? placesNamed(query) : catalogue().featured).slice(0, limit);
 
 const walkOf = (meters) => {
     const walkMeters = Math.round(meters);

@@ -91,7 +91,7 @@ test("same-named stations of one prefecture also show their line", async () => {
 });
 
 test("a prefecture narrows a name, and alone gives its busiest places", async () => {
-    for (const query of ["広島県 府中", "府中 広島", "Fuchu, Hiroshima"]) {
+    for (const query of ["広島県 府中", "府中 広島", "府中（広島）", "Fuchu, Hiroshima"]) {
         const [{ name, prefecture }] = await search(query);
         assert.deepEqual([name, prefecture], ["府中", "広島県"]);
     }
@@ -113,6 +113,18 @@ test("new stations are there, and an old name finds the new one", async () => {
     await assertFirst("虎ノ門ヒルズ", "虎の門ヒルズ", "Toranomon Hills");
     await assertFirst("京急東神奈川", "仲木戸", "Nakakido");
     await assertFirst("京都河原町", "京都河原町", "Kyoto Kawaramachi");
+    await assertFirst("新綱島", "新綱島", "Shin-Tsunashima");
+});
+
+test("a closed station is gone, and a moved one is where it now stands", async () => {
+    assert.deepEqual(await search("抜海"), []);
+    const [{ lat, lng }] = await search("三河知立");
+    assert.deepEqual([lat, lng], [35.0057, 137.0555]);
+});
+
+test("a landmark in brackets after a name makes no difference", async () => {
+    await assertFirst("獨協大学前", "獨協大学前〈草加松原〉", "Dokkyodaigakumae <Soka-Matsubara>");
+    await assertFirst("成田空港", "成田空港（成田第１ターミナル）");
 });
 
 test("nothing typed gives the best-known areas, Tokyo Station first", async () => {
