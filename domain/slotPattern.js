@@ -2,7 +2,7 @@
 // stayMinutes, intervalMinutes}. Its weekdays are dining days: Friday's 01:00 is on Friday night.
 import { LIMITS } from "./limits.js";
 import { shareRoom } from "./room.js";
-import { DAY, diningDaySpan, diningInstant, MINUTE, minutesOf } from "./time.js";
+import { addDays, DAY, diningDaySpan, diningInstant, MINUTE, minutesOf } from "./time.js";
 
 const WEEK = 7 * DAY;
 
@@ -10,7 +10,7 @@ const WEEK = 7 * DAY;
 export const MODEL_SUNDAY = "2023-01-01";
 const MODEL_WEEK_OPENS = diningDaySpan(MODEL_SUNDAY).from;
 
-const modulo = (number, divisor) => ((number % divisor) + divisor) % divisor;
+const modulo = (number, divisor) => number - Math.floor(number / divisor) * divisor;
 
 // How long before `instant` a weekly `moment` last came round.
 export const sinceInWeek = (moment, instant) => modulo(instant - moment, WEEK);
@@ -66,9 +66,21 @@ export const repeatWeek = (week, { from, until }) => {
     return slots.sort((a, b) => a.start - b.start);
 };
 
+// The weekdays whose dining days get other slots from one pattern than from the other.
+export const weekdaysThatDiffer = (...patterns) => {
+    const weeks = patterns.map(planWeek);
+    return [0, 1, 2, 3, 4, 5, 6].filter((weekday) => {
+        const day = diningDaySpan(addDays(MODEL_SUNDAY, weekday));
+        const [one, other] = weeks.map((week) => JSON.stringify(repeatWeek(week, day)));
+        return one !== other;
+    });
+};
+
 // How long guests who arrive at any instant stay: as long as those of the nearest seating.
 export const usualStayAt = (week, instant) => {
-    const gapTo = ({ start }) => Math.min(sinceInWeek(start, instant), sinceInWeek(instant, start));
+    const arrival = inModelWeek(instant);
+    const gapTo = ({ start }) =>
+        Math.min(Math.abs(start - arrival), WEEK - Math.abs(start - arrival));
     return week.reduce((nearest, slot) => (gapTo(slot) < gapTo(nearest) ? slot : nearest))
         .stayMinutes;
 };

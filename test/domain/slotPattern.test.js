@@ -102,7 +102,8 @@ test("a changed pattern keeps every booked seat, and sells none where the room i
             return { ...slot, id, seatsTotal: seats, seatsTaken, booked: seatsTaken > 0 };
         });
         const { open, remove, shrink } = planFill({
-            pattern,
+            roomSeats: pattern.roomSeats,
+            week: planWeek(pattern),
             stored,
             span: NINE_DAYS,
             editedDays: [],

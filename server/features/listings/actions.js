@@ -7,6 +7,7 @@ import { galleryOf } from "../photos/galleryActions.js";
 import { nearestStation } from "../places/actions.js";
 import { ownedRestaurant, scheduleOf } from "../restaurants/actions.js";
 import { coursesOf } from "../restaurants/sql.js";
+import { inSlotBatch } from "../slots/summarySql.js";
 import { everyCouponOf } from "./offerSql.js";
 import { alreadySubmitted } from "./refusals.js";
 import { asRow } from "./rows.js";
@@ -68,5 +69,5 @@ export const deleteDraft = ({ db }, manager, id) =>
     inTransaction(db, () => {
         const restaurant = ownedRestaurant(db, manager, id);
         if (!isDeletable(restaurant)) throw alreadySubmitted();
-        sql.deleteRestaurant(db, restaurant.id);
+        inSlotBatch(db, () => sql.deleteRestaurant(db, restaurant.id));
     });

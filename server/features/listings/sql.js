@@ -34,11 +34,15 @@ export const deleteRestaurant = (db, id) => {
     for (const statement of [...deleteBelongings, deleteRow]) statement(db, id);
 };
 
-export const deleteHours = run("DELETE FROM openingHours WHERE restaurantId = ?");
+export const deleteHoursExcept = run(`
+    DELETE FROM openingHours
+    WHERE restaurantId = :restaurantId AND (weekday, opens, closes) NOT IN (
+        SELECT value ->> 'weekday', value ->> 'opens', value ->> 'closes' FROM json_each(:hours)
+    )`);
 
 export const insertPeriod = run(`
     INSERT INTO openingHours (restaurantId, weekday, opens, closes)
-    VALUES (:restaurantId, :weekday, :opens, :closes)`);
+    VALUES (:restaurantId, :weekday, :opens, :closes) ON CONFLICT DO NOTHING`);
 
 export const reopenDatesExcept = run(`
     DELETE FROM closedDates

@@ -1,15 +1,14 @@
 import { diningDaySpan } from "@soraseki/domain/time.js";
-import { inTransaction } from "../../db/statements.js";
 import { scheduleOf } from "../restaurants/actions.js";
 import * as daySql from "./daySql.js";
 import { fillDays, takeOverDay } from "./fillActions.js";
 import { bookingsCutOff } from "./hoursActions.js";
 import { findPattern } from "./patternSql.js";
 import { noPattern } from "./refusals.js";
-import { byDay, daysToHorizon, eachDay, oneDay, spanOf, stillBookable } from "./spans.js";
+import { daysToHorizon, eachDay, oneDay, withNeighbours } from "./spans.js";
 import * as sql from "./sql.js";
-
-const NO_SLOTS = { slots: 0, slotsOnSale: 0, seatsTaken: 0, seatsOnSale: 0 };
+import { bookableTotals } from "./summaryActions.js";
+import { inSlotBatch } from "./summarySql.js";
 
 export const slotCalendar = ({ db, clock }, restaurant) => {
     const now = clock.now();
@@ -17,14 +16,12 @@ export const slotCalendar = ({ db, clock }, restaurant) => {
     const days = daysToHorizon(now);
     const { hours, closedDates } = scheduleOf(db, restaurantId, now);
     const edited = daySql.editedDays(db, { restaurantId, ...days });
-    const totals = byDay(
-        sql.totalsByDay(db, { restaurantId, ...stillBookable(spanOf(days), now) }),
-    );
+    const totalsOn = bookableTotals(db, restaurantId, now);
     return {
         restaurant: { ...restaurant, hours },
         pattern: findPattern(db, restaurantId)?.pattern ?? null,
         days: eachDay(days).map((date) => ({
-            ...(totals.get(date) ?? NO_SLOTS),
+            ...totalsOn(date),
             date,
             closed: closedDates.includes(date),
             edited: edited.includes(date),
@@ -47,7 +44,7 @@ export const slotDay = (context, { id: restaurantId }, day) => {
 
 // Closing is not an edit: the pattern keeps the day's slots up to date for when it reopens.
 export const changeDay = (context, restaurant, day, { closed, stopped }) =>
-    inTransaction(context.db, () => {
+    inSlotBatch(context.db, () => {
         const { db } = context;
         const restaurantId = restaurant.id;
         if (closed === true) daySql.close(db, { restaurantId, day });
@@ -60,13 +57,15 @@ export const changeDay = (context, restaurant, day, { closed, stopped }) =>
     });
 
 export const resetDay = (context, restaurant, day) =>
-    inTransaction(context.db, () => {
+    inSlotBatch(context.db, () => {
         const { db } = context;
         const restaurantId = restaurant.id;
         const stored = findPattern(db, restaurantId);
         if (!stored) throw noPattern();
         daySql.unmarkEdited(db, { restaurantId, day });
         sql.setStoppedIn(db, { restaurantId, stopped: 0, ...diningDaySpan(day) });
-        fillDays(context, stored, oneDay(day));
+        // The filled days beside it get back the seats that they had left to its edits.
+        const days = oneDay(day);
+        fillDays(context, stored, day < stored.filledThrough ? withNeighbours(days) : days);
         return slotDay(context, restaurant, day);
     });

@@ -2,34 +2,31 @@ import { isOpenOnDiningDay } from "@soraseki/domain/slotHours.js";
 import { largestParty } from "@soraseki/domain/slotPattern.js";
 import { diningDaysFor } from "@soraseki/domain/time.js";
 import { liveRestaurant, scheduleOf } from "../restaurants/actions.js";
-import { byDay, daysToHorizon, eachDay, spanOf, stillBookable } from "./spans.js";
+import { daysToHorizon, eachDay, spanOf, stillBookable } from "./spans.js";
 import * as sql from "./sql.js";
-
-const readOnSale = (query, db, restaurant, days, now) =>
-    restaurant.onlineBooking
-        ? query(db, { restaurantId: restaurant.id, ...stillBookable(spanOf(days), now) })
-        : [];
+import { bookableTotals } from "./summaryActions.js";
 
 export const slotsOnSale = ({ db, clock }, id, date) => {
     const now = clock.now();
+    const { id: restaurantId, onlineBooking } = liveRestaurant(db, id);
     const [firstDay, lastDay = firstDay] = diningDaysFor(date, now);
-    return readOnSale(sql.slotsOnSale, db, liveRestaurant(db, id), { firstDay, lastDay }, now);
+    const span = stillBookable(spanOf({ firstDay, lastDay }), now);
+    return onlineBooking ? sql.slotsOnSale(db, { restaurantId, ...span }) : [];
 };
 
 export const daysOnSale = ({ db, clock }, id) => {
     const now = clock.now();
-    const restaurant = liveRestaurant(db, id);
-    const schedule = scheduleOf(db, restaurant.id, now);
-    const days = daysToHorizon(now);
-    const roomiest = byDay(readOnSale(sql.mostSeatsLeftByDay, db, restaurant, days, now));
+    const { id: restaurantId, onlineBooking } = liveRestaurant(db, id);
+    const schedule = scheduleOf(db, restaurantId, now);
+    const totalsOn = bookableTotals(db, restaurantId, now);
 
-    const statusOf = (date) => {
-        if (roomiest.has(date)) return roomiest.get(date).seats > 0 ? "open" : "full";
-        return isOpenOnDiningDay(schedule, date) ? "noSlots" : "closed";
-    };
-    return eachDay(days).map((date) => ({
-        date,
-        status: statusOf(date),
-        largestParty: largestParty(roomiest.get(date)?.seats ?? 0),
-    }));
+    return eachDay(daysToHorizon(now)).map((date) => {
+        const { slotsOnSale, mostSeats } = totalsOn(date);
+        if (onlineBooking && slotsOnSale > 0) {
+            const status = mostSeats > 0 ? "open" : "full";
+            return { date, status, largestParty: largestParty(mostSeats) };
+        }
+        const status = isOpenOnDiningDay(schedule, date) ? "noSlots" : "closed";
+        return { date, status, largestParty: 0 };
+    });
 };

@@ -1,21 +1,20 @@
 import { STAY_MINUTES } from "@soraseki/domain/schemas/slots.js";
 import { planFill } from "@soraseki/domain/slotFill.js";
 import { coverageOf } from "@soraseki/domain/slotHours.js";
-import { addDays, diningDayOf, MINUTE } from "@soraseki/domain/time.js";
-import { inTransaction } from "../../db/statements.js";
+import { planWeek } from "@soraseki/domain/slotPattern.js";
+import { addDays, MINUTE } from "@soraseki/domain/time.js";
 import { hoursOf } from "../restaurants/sql.js";
 import * as daySql from "./daySql.js";
 import * as patternSql from "./patternSql.js";
 import { daysToHorizon, oneDay, spanOf, stillToCome } from "./spans.js";
 import * as sql from "./sql.js";
+import { inSlotBatch } from "./summarySql.js";
 
 const LONGEST_STAY = STAY_MINUTES.max * MINUTE;
 
 // A step holds the write lock, so bookings wait for as long as this many rows take.
-const ROWS_PER_STEP = 250;
+export const ROWS_PER_STEP = 250;
 const DAYS_PER_TURN = 7;
-
-const DAYS_EMPTY_SLOTS_KEPT = 7;
 
 // One day past the horizon, so that each day is ready before it comes on sale.
 export const daysToFill = (now) => {
@@ -23,31 +22,50 @@ export const daysToFill = (now) => {
     return { firstDay, lastDay: addDays(lastDay, 1) };
 };
 
-// Brings some days in line with a stored pattern, and returns how many slots it opened.
-export const fillDays = ({ db, clock }, { restaurantId, pattern }, days) => {
-    const now = clock.now();
-    const span = stillToCome(spanOf(days), now);
-    const nearby = { from: span.from - LONGEST_STAY, until: span.until + LONGEST_STAY };
-    const { open, remove, shrink } = planFill({
-        pattern: JSON.parse(pattern),
-        span,
-        stored: sql.slotsIn(db, { restaurantId, now, ...nearby }),
-        editedDays: daySql.editedDays(db, { restaurantId, ...days }),
-        now,
-    });
-
-    sql.removeSlots(db, remove);
-    for (const slot of shrink) sql.setSeats(db, slot);
-
+// Writes the slots that are new or differ from the stored one. A pattern has few kinds of slot, so
+// each kind takes one statement for all that it adds and one for all that it changes.
+const putSlots = (db, restaurantId, { open, stored }) => {
     const isCovered = coverageOf(hoursOf(db, restaurantId));
-    const rows = open.map(({ start, seats, stayMinutes }) => [
-        start,
-        diningDayOf(start),
-        seats,
-        stayMinutes,
-        !isCovered(start),
-    ]);
-    sql.putPatternSlots(db, { restaurantId, slots: JSON.stringify(rows) });
+    const storedAt = new Map(stored.map((slot) => [slot.start, slot]));
+    const kinds = new Map();
+    for (const { start, seats, stayMinutes } of open) {
+        const outsideHours = Number(!isCovered(start));
+        const old = storedAt.get(start);
+        const isSameSize = old?.seatsTotal === seats && old.stayMinutes === stayMinutes;
+        if (isSameSize && old.outsideHours === outsideHours) continue;
+
+        const key = `${seats} ${stayMinutes} ${outsideHours}`;
+        if (!kinds.has(key))
+            kinds.set(key, { seats, stayMinutes, outsideHours, ids: [], starts: [] });
+        if (old) kinds.get(key).ids.push(old.id);
+        else kinds.get(key).starts.push(start);
+    }
+    for (const { ids, starts, ...kind } of kinds.values()) {
+        sql.changePatternSlots(db, { ...kind, ids: JSON.stringify(ids) });
+        sql.addPatternSlots(db, { ...kind, restaurantId, starts: JSON.stringify(starts) });
+    }
+};
+
+// Brings runs of days in line with a stored pattern, and returns how many slots it has on them.
+export const fillDays = ({ db, clock }, { restaurantId, pattern: json }, ...runs) => {
+    const now = clock.now();
+    const pattern = JSON.parse(json);
+    const week = planWeek(pattern);
+    const plans = runs.map((days) => {
+        const span = stillToCome(spanOf(days), now);
+        const nearby = { from: span.from - LONGEST_STAY, until: span.until + LONGEST_STAY };
+        const stored = sql.slotsToPlanAround(db, { restaurantId, now, ...nearby });
+        const editedDays = daySql.editedDays(db, { restaurantId, ...days });
+        const { roomSeats } = pattern;
+        return { stored, ...planFill({ roomSeats, week, span, stored, editedDays, now }) };
+    });
+    const [stored, open, remove, shrink] = ["stored", "open", "remove", "shrink"].map((list) =>
+        [].concat(...plans.map((plan) => plan[list])),
+    );
+
+    sql.removeListed(db, { now, ids: JSON.stringify(remove.map(({ id }) => id)) });
+    for (const slot of shrink) sql.setSeats(db, slot);
+    putSlots(db, restaurantId, { open, stored });
     return open.length;
 };
 
@@ -60,7 +78,7 @@ export const takeOverDay = (context, restaurantId, day) => {
 };
 
 export const fillDaysAhead = (context) =>
-    inTransaction(context.db, () => {
+    inSlotBatch(context.db, () => {
         const due = daysToFill(context.clock.now());
         for (let rows = 0; rows < ROWS_PER_STEP;) {
             const stored = patternSql.furthestBehind(context.db, due.lastDay);
@@ -72,13 +90,4 @@ export const fillDaysAhead = (context) =>
             patternSql.setFilledThrough(context.db, { ...stored, lastDay });
         }
         return true;
-    });
-
-export const removeOldEmptySlots = ({ db, clock }) =>
-    inTransaction(db, () => {
-        const day = addDays(diningDayOf(clock.now()), -DAYS_EMPTY_SLOTS_KEPT);
-        const batch = { day, limit: ROWS_PER_STEP };
-        const slots = sql.emptySlotsBefore(db, batch);
-        sql.removeSlots(db, slots);
-        return slots.length + daySql.forgetEditsBefore(db, batch).changes >= ROWS_PER_STEP;
     });

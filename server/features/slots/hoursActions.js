@@ -1,7 +1,9 @@
-import { coverageOf } from "@soraseki/domain/slotHours.js";
+import { coverageChanges } from "@soraseki/domain/slotHours.js";
+import { diningDayOf, diningDaySpan } from "@soraseki/domain/time.js";
 import { findGuest } from "../bookings/managerSql.js";
-import { everyDayToCome, spanOf, stillToCome } from "./spans.js";
+import { allToCome, stillToCome } from "./spans.js";
 import * as sql from "./sql.js";
+import { daysWithSlots } from "./summarySql.js";
 
 // Upcoming bookings and requests at times when the restaurant is no longer open.
 export const bookingsCutOff = ({ db, clock }, restaurantId, span) =>
@@ -14,12 +16,10 @@ export const bookingsCutOff = ({ db, clock }, restaurantId, span) =>
 export const applyHoursToSlots = (context, { id: restaurantId }, { before, after }) => {
     const { db, clock } = context;
     const now = clock.now();
-    const future = stillToCome(spanOf(everyDayToCome(now)), now);
-    const [wasCovered, isCovered] = [before, after].map(coverageOf);
-
-    const changesSide = ({ start, outsideHours }) =>
-        outsideHours ? isCovered(start) : !isCovered(start) && wasCovered(start);
-
-    sql.flipOutsideHours(db, sql.startsIn(db, { restaurantId, ...future }).filter(changesSide));
-    return bookingsCutOff(context, restaurantId, future);
+    const changesIn = coverageChanges(before, after);
+    const stretches = daysWithSlots(db, { restaurantId, firstDay: diningDayOf(now) }).flatMap(
+        (day) => changesIn(stillToCome(diningDaySpan(day), now)),
+    );
+    sql.followCoverage(db, { restaurantId, stretches: JSON.stringify(stretches) });
+    return bookingsCutOff(context, restaurantId, allToCome(now));
 };

@@ -1,6 +1,7 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { HOUR, MINUTE } from "@soraseki/domain/time.js";
-import { fillDaysAhead, removeOldEmptySlots } from "./fillActions.js";
+import { fillDaysAhead } from "./fillActions.js";
+import { sweepOldDays } from "./sweepActions.js";
 
 // SQLite keeps no queue for its write lock: another server's booking only gets in if the lock is
 // free when it next looks. So each step is followed by a rest several times as long.
@@ -14,7 +15,7 @@ const runThenRest = async (work, context) => {
 };
 
 const fillSlots = (context) => runThenRest(fillDaysAhead, context);
-const sweepSlots = (context) => runThenRest(removeOldEmptySlots, context);
+const sweepSlots = (context) => runThenRest(sweepOldDays, context);
 
 export default async (app) => {
     app.jobs.add({ every: 10 * MINUTE, step: fillSlots });

@@ -2,10 +2,11 @@ import { LIMITS } from "@soraseki/domain/limits.js";
 import { figure } from "@soraseki/domain/schemas/issues.js";
 import { japanDate, japanTime } from "@soraseki/domain/time.js";
 import { refusal } from "../../http/refusal.js";
+import { writtenDate } from "../../http/writtenDate.js";
 
 export const seatsAlreadyTaken = refusal(409, "seatsAlreadyTaken", ({ start, seatsTaken }) => ({
-    en: `The ${japanTime(start)} slot on ${japanDate(start)} cannot have fewer seats than the ${seatsTaken} already booked.`,
-    ja: `${japanDate(start)} ${japanTime(start)}の枠は、予約済みの${seatsTaken}席より少なくできません。`,
+    en: `The ${japanTime(start)} slot on ${writtenDate.en(japanDate(start))} cannot have fewer seats than the ${seatsTaken} already booked.`,
+    ja: `${writtenDate.ja(japanDate(start))} ${japanTime(start)}の枠は、予約済みの${seatsTaken}席より少なくできません。`,
 }));
 
 export const tooManySeats = refusal(422, "tooManySeats", {

@@ -7,6 +7,7 @@ import { takeOverDay } from "./fillActions.js";
 import { markEdited } from "./daySql.js";
 import { seatsAlreadyTaken, slotIsBooked, tooManySeats } from "./refusals.js";
 import * as sql from "./sql.js";
+import { inSlotBatch } from "./summarySql.js";
 
 const findSlot = ({ db, clock }, id) => sql.findSlot(db, { id, now: clock.now() });
 
@@ -16,7 +17,7 @@ const checkSeats = (slot, seats) => {
 };
 
 export const addSlots = (context, { id: restaurantId }, slots) =>
-    inTransaction(context.db, () => {
+    inSlotBatch(context.db, () => {
         const rows = slots.map((slot) => ({ ...slot, restaurantId, day: diningDayOf(slot.start) }));
         for (const day of new Set(rows.map((row) => row.day))) {
             takeOverDay(context, restaurantId, day);
@@ -56,5 +57,5 @@ export const adjustSeats = (context, manager, id, { change }) =>
 export const removeSlot = (context, manager, id) =>
     editSlot(context, manager, id, (slot) => {
         if (slot.booked) throw slotIsBooked();
-        sql.removeSlots(context.db, [slot]);
+        sql.removeListed(context.db, { ids: JSON.stringify([slot.id]), now: context.clock.now() });
     });

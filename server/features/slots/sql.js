@@ -1,6 +1,10 @@
-import { all, one, run, value } from "../../db/statements.js";
+import { all, one, run, value, values } from "../../db/statements.js";
 
-const IN_SPAN = "restaurantId = :restaurantId AND start >= :from AND start < :until";
+export const IN_SPAN = "restaurantId = :restaurantId AND start >= :from AND start < :until";
+
+const LISTED = "id IN (SELECT value FROM json_each(:ids))";
+
+const AS_PLANNED = "seatsTotal = :seats, stayMinutes = :stayMinutes, outsideHours = :outsideHours";
 
 // A request holds no seats, but its slot must still be there when the manager answers.
 const BOOKED = `(
@@ -16,13 +20,18 @@ export const slotsIn = all(`
 export const slotsOnSale = all(`
     SELECT id, start, seatsLeft FROM slots WHERE ${IN_SPAN} AND onSale ORDER BY start`);
 
-export const mostSeatsLeftByDay = all(`
-    SELECT day, max(seatsLeft) AS seats FROM slots WHERE ${IN_SPAN} AND onSale GROUP BY day`);
+// Thousands of rows come out of SQLite several times faster as one JSON text.
+const planningRows = value(`
+    SELECT json_group_array(
+        json_array(id, start, seatsTotal, seatsTaken, stayMinutes, outsideHours, ${BOOKED})
+    )
+    FROM slots WHERE ${IN_SPAN} AND NOT removed`);
 
-export const totalsByDay = all(`
-    SELECT day, count(*) AS slots, sum(onSale) AS slotsOnSale, sum(seatsTaken) AS seatsTaken,
-        sum(onSale * seatsLeft) AS seatsOnSale
-    FROM slots WHERE ${IN_SPAN} AND NOT removed GROUP BY day`);
+export const slotsToPlanAround = (db, span) =>
+    JSON.parse(planningRows(db, span)).map((row) => {
+        const [id, start, seatsTotal, seatsTaken, stayMinutes, outsideHours, booked] = row;
+        return { id, start, seatsTotal, seatsTaken, stayMinutes, outsideHours, booked };
+    });
 
 export const seatsTakenAt = value(`
     SELECT seatsTaken FROM slots WHERE restaurantId = :restaurantId AND start = :start`);
@@ -35,47 +44,59 @@ export const putSlotByHand = value(`
         stopped = stopped AND NOT removed, removed = 0
     RETURNING id`);
 
-// `slots` is a JSON list of [start, day, seats, stayMinutes, outsideHours]. One statement for all of
-// them, because SQLite journals every statement that can fire a trigger.
-export const putPatternSlots = run(`
+// The dining day is the date in UTC four hours on. A start that conflicts is a removed slot's.
+export const addPatternSlots = run(`
     INSERT INTO slots (restaurantId, start, day, seatsTotal, stayMinutes, outsideHours)
-    SELECT :restaurantId, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4
-    FROM jsonb_each(:slots) WHERE true
-    ON CONFLICT DO UPDATE SET seatsTotal = excluded.seatsTotal, stayMinutes = excluded.stayMinutes,
-        outsideHours = excluded.outsideHours, stopped = 0, removed = 0`);
+    SELECT :restaurantId, value, date(value / 1000 + 4 * 3600, 'unixepoch'),
+        :seats, :stayMinutes, :outsideHours
+    FROM json_each(:starts) WHERE true
+    ON CONFLICT DO UPDATE SET ${AS_PLANNED}, stopped = 0, removed = 0`);
+
+export const changePatternSlots = run(`UPDATE slots SET ${AS_PLANNED} WHERE ${LISTED}`);
 
 export const setSeats = run("UPDATE slots SET seatsTotal = :seats WHERE id = :id");
 
 export const setStopped = run("UPDATE slots SET stopped = :stopped WHERE id = :id");
 
-export const setStoppedIn = run(`UPDATE slots SET stopped = :stopped WHERE ${IN_SPAN}`);
+export const setStoppedIn = run(`
+    UPDATE slots SET stopped = :stopped WHERE ${IN_SPAN} AND stopped <> :stopped`);
 
-export const startsIn = all(`
-    SELECT id, start, outsideHours FROM slots WHERE ${IN_SPAN} AND NOT removed`);
+// `stretches` is a JSON list of {from, until, isCovered}.
+export const followCoverage = run(`
+    UPDATE slots SET outsideHours = NOT outsideHours WHERE id IN (
+        SELECT slots.id FROM jsonb_each(:stretches) CROSS JOIN slots
+        WHERE restaurantId = :restaurantId AND outsideHours = value ->> '$.isCovered'
+            AND start >= value ->> '$.from' AND start < value ->> '$.until'
+    )`);
 
-// Makes a function of (db, slots) that changes them all in one statement.
-const forSlots = (change) => {
-    const statement = run(`${change} id IN (SELECT value FROM json_each(?))`);
-    return (db, slots) => statement(db, JSON.stringify(slots.map(({ id }) => id)));
+// Makes a function that removes the unbooked slots that meet a condition. One that an ended booking
+// refers to is only marked.
+const removing = (condition) => {
+    const statements = [
+        run(`
+            DELETE FROM slots
+            WHERE ${condition} AND NOT EXISTS (SELECT 1 FROM bookings WHERE slotId = slots.id)`),
+        run(`UPDATE slots SET removed = 1 WHERE ${condition} AND NOT removed AND NOT ${BOOKED}`),
+    ];
+    return (db, parameters) => statements.forEach((statement) => statement(db, parameters));
 };
 
-export const flipOutsideHours = forSlots("UPDATE slots SET outsideHours = NOT outsideHours WHERE");
+export const removeListed = removing(LISTED);
 
-const deleteNeverBooked = forSlots(`
-    DELETE FROM slots WHERE NOT EXISTS (SELECT 1 FROM bookings WHERE slotId = slots.id) AND`);
+export const removeUnbookedIn = removing(IN_SPAN);
 
-const markRemoved = forSlots("UPDATE slots SET removed = 1 WHERE");
+export const removeUneditedIn = removing(`
+    ${IN_SPAN} AND day NOT IN (SELECT day FROM editedDays WHERE restaurantId = :restaurantId)`);
 
-export const removeSlots = (db, slots) => {
-    if (deleteNeverBooked(db, slots).changes < slots.length) markRemoved(db, slots);
-};
+// Found from an index alone, however many bookings each has.
+const SLOTS_EVER_BOOKED = `
+    (SELECT DISTINCT start FROM bookings WHERE ${IN_SPAN}) booked
+    CROSS JOIN slots ON slots.restaurantId = :restaurantId AND slots.start = booked.start`;
 
-export const emptySlotsBefore = all(`
-    SELECT id FROM slots WHERE day < :day AND seatsTaken = 0 AND NOT removed LIMIT :limit`);
+export const daysEverBooked = values(`SELECT DISTINCT day FROM ${SLOTS_EVER_BOOKED}`);
 
 export const openBookingsCutOff = all(`
-    SELECT bookings.* FROM bookings JOIN slots ON slots.id = slotId
-    WHERE bookings.restaurantId = :restaurantId
-        AND bookings.start >= max(:from, :now) AND bookings.start < :until
-        AND (status = 'confirmed' OR answerBy > :now) AND (outsideHours OR dayClosed)
+    SELECT bookings.* FROM ${SLOTS_EVER_BOOKED} CROSS JOIN bookings ON slotId = slots.id
+    WHERE slots.start >= :now AND (outsideHours OR dayClosed)
+        AND (status = 'confirmed' OR answerBy > :now)
     ORDER BY bookings.start, bookings.id`);

@@ -73,5 +73,8 @@ test("old empty slots are deleted, and those that a booking refers to are kept",
         ...kept,
         recent.id,
     ]);
-    assert.equal(countOf(db, "editedDays"), 0);
+    assert.deepEqual(
+        ["editedDays", "slotDays", "searchDays"].map((table) => countOf(db, table)),
+        [0, 1, 1],
+    );
 });

@@ -61,3 +61,11 @@ test("each day to the horizon is closed, without slots, full, or open to its lar
     );
     assert.deepEqual([items[0].date, items.at(-1).date], ["2027-01-08", "2027-04-08"]);
 });
+
+test("at 04:50 the next dining day already leaves out its 05:10 slot", async (t) => {
+    const { ok, given, restaurant } = startRestaurant(t, { now: "2027-01-09 04:50" });
+    given.slot(restaurant, "2027-01-09 05:10", 8);
+    given.slot(restaurant, "2027-01-09 05:20", 2);
+    const { items } = await ok(`GET /restaurants/${restaurant.id}/days`);
+    assert.deepEqual(items[1], { date: "2027-01-09", status: "open", largestParty: 2 });
+});

@@ -82,11 +82,27 @@ test("guests already at their tables count against a pattern saved during servic
     assert.equal(await onSale("today"), "18:00×6 20:00×20");
 });
 
-test("an edited night's last guests count against the next morning", async (t) => {
-    const { addSlot, savePattern, stocked } = startRestaurant(t);
+test("an edited night's last guests count against the next morning, until it is reset", async (t) => {
+    const { ok, as, base, addSlot, savePattern, stocked } = startRestaurant(t);
     await addSlot("2027-01-10 04:30", 15);
     await savePattern({ roomSeats: 20, sittings: [sitting("05:00", "07:00")] });
     assert.equal(await stocked(SUNDAY), "05:00×5 07:00×20");
+    await ok(`POST ${base}/days/${SATURDAY}/reset`, { as });
+    assert.equal(await stocked(SUNDAY), "05:00×20 07:00×20");
+});
+
+test("saving the same pattern or the same hours writes no slot", async (t) => {
+    const hours = everyDay("17:00", "20:00");
+    const { db, ok, as, base, savePattern, slotsOnSale, book } = startRestaurant(t, { hours });
+    await savePattern(dinnerPattern());
+    await book((await slotsOnSale(SATURDAY))[0]);
+    db.exec(`
+        CREATE TEMP TABLE written (id);
+        CREATE TEMP TRIGGER watch AFTER UPDATE ON slots BEGIN INSERT INTO written VALUES (new.id); END`);
+
+    await savePattern(dinnerPattern());
+    await ok(`PUT ${base}/hours`, { as, body: { hours } });
+    assert.deepEqual(db.prepare("SELECT id FROM written").all(), []);
 });
 
 test("every kind of edit keeps the pattern off a day until the day is reset", async (t) => {
@@ -142,8 +158,10 @@ test("search offers what the pattern and each edit leave on sale", async (t) => 
     await savePattern(dinnerPattern({}, 4));
     const [six, eight] = await slotsOnSale(SATURDAY);
     assert.deepEqual(await offeredTo(6), []);
-    await savePattern(dinnerPattern());
-    assert.deepEqual(await offeredTo(6), [six.id, eight.id]);
+    for (const seats of [10, 20]) {
+        await savePattern(dinnerPattern({}, seats));
+        assert.deepEqual(await offeredTo(seats), [six.id, eight.id]);
+    }
     await changeSlot(six, { stopped: true });
     assert.deepEqual(await offeredTo(6), [eight.id]);
     await removeSlot(eight);
