@@ -76,6 +76,14 @@ export const integer = (min, max) => tidied(readCount, z.number().min(min).max(m
 
 export const position = { lat: decimal(-90, 90), lng: decimal(-180, 180) };
 
+export const spelledAs = (choices, typed) => {
+    const plain = compactAscii(typed).toLowerCase();
+    return choices.find((choice) => choice.toLowerCase() === plain);
+};
+
+export const oneOf = (choices) =>
+    tidied((typed) => spelledAs(choices, typed) ?? typed, z.enum(choices));
+
 export const recordId = z.string().trim().min(1).max(40);
 
 export const reason = paragraphs({ max: LIMITS.reason });

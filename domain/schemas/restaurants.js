@@ -36,7 +36,7 @@ export const profileSchemas = recordSchemas({
         nameKana: field.optional(restaurantName),
         nameLatin: field.optional(restaurantName),
         genres: z
-            .array(z.string().trim().toLowerCase().pipe(z.enum(GENRE_SLUGS)))
+            .array(field.oneOf(GENRE_SLUGS))
             .min(1)
             .overwrite((slugs) => [...new Set(slugs)]),
         budgetBand: z.enum(BUDGET_BANDS),

@@ -5,16 +5,18 @@ import { LIMITS } from "../limits.js";
 import { SORTS, WIDEST_RADIUS } from "../search.js";
 import { compactAscii } from "../text.js";
 import { wallClock } from "../time.js";
-import { dateOrToday, decimal, line, partySize, position, readWith, timeOfDay } from "./fields.js";
+import {
+    dateOrToday,
+    decimal,
+    line,
+    oneOf,
+    partySize,
+    position,
+    readWith,
+    spelledAs,
+    timeOfDay,
+} from "./fields.js";
 import { saying } from "./issues.js";
-
-const spelledAs = (choices, typed) => {
-    const plain = compactAscii(typed).toLowerCase();
-    return choices.find((choice) => choice.toLowerCase() === plain);
-};
-
-const oneOf = (choices) =>
-    z.preprocess((typed) => spelledAs(choices, String(typed)) ?? typed, z.enum(choices));
 
 const commaList = (readItem, complaint) =>
     readWith((typed) => {

@@ -81,6 +81,10 @@ test("dates are read year first, and must exist", () => {
     readsAs(fields.dateOrToday, [" Today"], "today");
 });
 
+test("a choice is read in any width and case", () => {
+    readsAs(fields.oneOf(["sushi", "ramen"]), [" Ramen", "ｒａｍｅｎ"], "ramen");
+});
+
 test("characters are code points", () => {
     const note = fields.paragraphs({ max: 200 });
     readsAs(note, [], "𠮷".repeat(200));
