@@ -9,12 +9,16 @@ import { ownedRestaurant, scheduleOf } from "../restaurants/actions.js";
 import { coursesOf } from "../restaurants/sql.js";
 import { inSlotBatch } from "../slots/summarySql.js";
 import { everyCouponOf } from "./offerSql.js";
-import { alreadySubmitted } from "./refusals.js";
+import { alreadySubmitted, voucherTaken } from "./refusals.js";
 import { asRow } from "./rows.js";
 import * as sql from "./sql.js";
 import { approvalNeeded } from "./statusActions.js";
 
-const isDeletable = ({ status, submittedAt }) => status === "draft" && submittedAt === null;
+// The refusal that stands in the way, if any.
+const whyNotDeletable = (db, { id, status, submittedAt }) => {
+    if (status !== "draft" || submittedAt !== null) return alreadySubmitted;
+    return sql.hasTakenVoucher(db, id) ? voucherTaken : undefined;
+};
 
 // All that its manager sees of a restaurant, hidden and expired items included.
 export const listingOf = ({ db, clock }, manager, restaurantId) => {
@@ -24,7 +28,7 @@ export const listingOf = ({ db, clock }, manager, restaurantId) => {
         ...restaurant,
         ...scheduleOf(db, id, clock.now()),
         approvalNeeded: approvalNeeded(db, restaurant),
-        deletable: isDeletable(restaurant),
+        deletable: !whyNotDeletable(db, restaurant),
         photos: galleryOf(db, id),
         courses: coursesOf(db, id),
         coupons: everyCouponOf(db, id),
@@ -68,6 +72,7 @@ export const changeProfile = ({ db }, manager, id, changes) =>
 export const deleteDraft = ({ db }, manager, id) =>
     inTransaction(db, () => {
         const restaurant = ownedRestaurant(db, manager, id);
-        if (!isDeletable(restaurant)) throw alreadySubmitted();
+        const refusal = whyNotDeletable(db, restaurant);
+        if (refusal) throw refusal();
         inSlotBatch(db, () => sql.deleteRestaurant(db, restaurant.id));
     });

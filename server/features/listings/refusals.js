@@ -16,6 +16,11 @@ export const alreadySubmitted = refusal(422, "alreadySubmitted", {
     ja: "削除できるのは、一度も公開申請していない下書きだけです。",
 });
 
+export const voucherTaken = refusal(422, "voucherTaken", {
+    en: "A meal voucher was accepted at this restaurant, so it cannot be deleted.",
+    ja: "この店舗ではお食事券の利用記録があるため、削除できません。",
+});
+
 const STATUS_WORDS = {
     draft: { en: "a draft", ja: "下書き" },
     pending: { en: "waiting for review", ja: "審査待ち" },

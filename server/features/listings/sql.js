@@ -17,6 +17,8 @@ export const restaurantsOf = all(`
     SELECT r.*, ${COVER} AS cover FROM restaurants r
     WHERE managerId = :managerId AND id > :after ORDER BY id LIMIT :limit`);
 
+export const hasTakenVoucher = value("SELECT 1 FROM vouchers WHERE restaurantId = ?");
+
 const deleteBelongings = [
     "slots",
     "slotPatterns",

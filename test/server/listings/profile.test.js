@@ -143,3 +143,16 @@ test("a draft can be deleted with all that it holds, but not a live restaurant",
     const { body } = await manager.call(`DELETE /manager/restaurants/${live.id}`);
     assert.equal(body.code, "alreadySubmitted");
 });
+
+test("a draft at which a voucher was accepted is kept, and its manager is told why", async (t) => {
+    const api = startApi(t);
+    const [manager, diner] = [managerOf(api), api.given.user()];
+    const draft = await manager.create();
+    api.given.points(diner, 500);
+    const { code } = await api.ok("POST /vouchers/convert", { as: diner });
+    await manager.ok("POST /manager/vouchers/redeem", { code, restaurantId: draft.id });
+
+    assert.equal((await manager.view(draft)).deletable, false);
+    const { body } = await manager.call(`DELETE /manager/restaurants/${draft.id}`);
+    assert.equal(body.code, "voucherTaken");
+});
