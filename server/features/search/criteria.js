@@ -2,6 +2,7 @@ import { bandsWithin } from "@soraseki/domain/budget.js";
 import { phoneWindows, slotWindows } from "@soraseki/domain/search.js";
 import { genresMeantBy, keywordsOf } from "@soraseki/domain/searchText.js";
 import { japanDate, wallClock } from "@soraseki/domain/time.js";
+import { asRunOn } from "./runOns.js";
 import { bandOf } from "./traits.js";
 
 // What a query asks for at this moment, in the terms that the SQL is built from.
@@ -15,6 +16,7 @@ export const criteriaOf = (query, now) => {
         ids: query.ids,
         words: keywordsOf(query.q ?? "").map((text) => ({
             text,
+            runOn: asRunOn(text),
             genres: genresMeantBy(text),
             column: "text",
         })),

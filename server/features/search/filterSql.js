@@ -29,8 +29,17 @@ const inBoundsSql = (bind, { north, south, east, west }) => `
 const hasGenreSql = (bind, genres) =>
     genres.length > 0 && `e.genreBits & ${bind(genreBitsOf(genres))}`;
 
-const hasWordSql = (bind, { text, genres, column }) =>
-    anyOf([hasGenreSql(bind, genres), `instr(${column}, ${bind(text)})`]);
+const RUN_ONS = { text: "runOns", names: "substr(runOns, 1, instr(runOns, char(10)))" };
+
+export const holdsWordSql = (bind, { text, runOn, column }) =>
+    anyOf([
+        `instr(${column}, ${bind(text)})`,
+        runOn && runOn !== text && `instr(${column}, ${bind(runOn)})`,
+        runOn && `instr(${RUN_ONS[column]}, ${bind(` ${runOn}`)})`,
+    ]);
+
+const hasWordSql = (bind, word) =>
+    anyOf([hasGenreSql(bind, word.genres), holdsWordSql(bind, word)]);
 
 // SQLite tests these in order, so the cheap ones come first.
 export const filterSql = (bind, criteria) => {

@@ -1,6 +1,7 @@
 import { searchableText } from "@soraseki/domain/searchText.js";
 import { placeOf } from "./grid.js";
 import { periodRange } from "./hoursSql.js";
+import { runOnsOf } from "./runOns.js";
 import { tokensOf } from "./tokens.js";
 import { bandOf, genreBitsOf, genresIn } from "./traits.js";
 
@@ -10,6 +11,7 @@ const FUNCTIONS = {
     searchBand: bandOf,
     searchPeriod: (weekday, opens, closes) => periodRange(Number(weekday), opens, closes),
     searchText: (fields) => searchableText(JSON.parse(fields).flat()),
+    searchRunOns: (name, kana, latin, station) => runOnsOf([name, kana, latin], station),
     searchTokensOf: (text, genreBits) => tokensOf(text, genresIn(genreBits)),
 };
 

@@ -52,10 +52,12 @@ export const newest = composed(
 );
 
 // Of the matches up to the cap: a whole name first, then names that begin with the text.
+// Spaces play no part.
 export const bestNamed = composed((bind, criteria, { text, rows }) => {
-    const [lines, start] = ["char(10) || names || char(10)", `char(10) || ${bind(text)}`];
+    const start = `\n${text.replaceAll(" ", "")}`;
+    const columns = "e.id, char(10) || replace(names, ' ', '') || char(10) AS lines";
     return `
-        SELECT id FROM (${selectSql(bind, "e.id, names", withTokens(criteria))} ${UP_TO_CAP})
-        ORDER BY NOT instr(${lines}, ${start} || char(10)), NOT instr(${lines}, ${start}), id
+        SELECT id FROM (${selectSql(bind, columns, withTokens(criteria))} ${UP_TO_CAP})
+        ORDER BY NOT instr(lines, ${bind(`${start}\n`)}), NOT instr(lines, ${bind(start)}), id
         ${limitSql(bind, rows)}`;
 });

@@ -7,7 +7,8 @@ const TOKEN_LENGTH = 3;
 // The tokenizer would split at ASCII punctuation, and the query syntax would act on it.
 const charactersOf = (word) => [...word.replace(/[^a-z\d\x80-\uffff]/g, "¤")];
 
-const tokenAt = (_, index, characters) => characters.slice(index, index + TOKEN_LENGTH).join("");
+const tokenAt = (first, index, characters) =>
+    first + (characters[index + 1] ?? "") + (characters[index + 2] ?? "");
 
 // Longer than any token of a text.
 const genreToken = (slug) => `§${slug}`;
@@ -31,8 +32,9 @@ const holding = (word) => {
 // The FTS5 query for entries that may match every word.
 export const tokenQuery = (words) =>
     words
-        .map(({ text, genres, column }) => {
-            const choices = [holding(text), ...genres.map((slug) => `"${genreToken(slug)}"`)];
+        .map(({ text, runOn = text, genres, column }) => {
+            const spellings = [...new Set([text, runOn])].map(holding);
+            const choices = [...spellings, ...genres.map((slug) => `"${genreToken(slug)}"`)];
             return `${column === "text" ? "" : "nameTokens : "}(${choices.join(" OR ")})`;
         })
         .join(" AND ");

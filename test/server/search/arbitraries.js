@@ -61,6 +61,10 @@ const WORDS = [
     '"*',
     "𠮷田",
     "市ヶ谷",
+    "Tori Kaze",
+    "tori-kaze",
+    "torikaze",
+    "rikaze",
 ];
 const word = fc.constantFrom(...WORDS);
 const text = (separator) =>

@@ -29,9 +29,29 @@ export const readLiveRestaurants = (db) => {
             ...(station ? [`${station.name}駅`, station.nameLatin] : []),
             ...courses.map(({ name }) => name),
         ]);
+        const names = searchableText([row.name, row.nameKana, row.nameLatin, station?.nameLatin]);
         const closedDates = closed.map(({ date }) => date);
-        return { ...row, genres: JSON.parse(row.genres), text, hours, closedDates, coupons, slots };
+        return {
+            ...row,
+            genres: JSON.parse(row.genres),
+            text,
+            names,
+            hours,
+            closedDates,
+            coupons,
+            slots,
+        };
     });
+};
+
+const withoutGaps = (text) => text.replace(/[ '.-]/g, "");
+
+const holdsWord = ({ text, names }, word) => {
+    if (text.includes(word)) return true;
+    if (!/[a-z]/.test(word)) return false;
+    const beginsWordAt = ({ index }) =>
+        withoutGaps(names.slice(index)).startsWith(withoutGaps(word));
+    return text.includes(withoutGaps(word)) || [...names.matchAll(/^.|\b\w/gm)].some(beginsWordAt);
 };
 
 const offeredSlots = (restaurant, { date, time, party = 1 }, now) =>
@@ -82,7 +102,7 @@ export const bruteForce = (restaurants, query, now) => {
             (!query.onlineBooking || restaurant.onlineBooking) &&
             (!query.instant || restaurant.instantBooking) &&
             (!query.trending || restaurant.trending) &&
-            words.every(([word, genres]) => restaurant.text.includes(word) || hasAny(genres)) &&
+            words.every(([word, genres]) => holdsWord(restaurant, word) || hasAny(genres)) &&
             (!query.openNow || isOpenAt(restaurant, now, query.tz)) &&
             (!date || suitsVisit())
         );

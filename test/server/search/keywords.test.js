@@ -1,5 +1,11 @@
 import assert from "node:assert/strict";
+import { cpSync, mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { test } from "node:test";
+import { dataPaths } from "@soraseki/server/dataFolder.js";
+import { addIndexFunctions } from "@soraseki/server/features/search/indexFunctions.js";
+import Database from "better-sqlite3";
 import { TOKYO_STATION } from "../../support/givens.js";
 import { namesOf, startSearching } from "./searching.js";
 
@@ -39,6 +45,43 @@ test("every word must occur in the names, genres, courses, station or address", 
             });
         }
     }
+});
+
+test("a name in Latin letters is found however it is spaced, from the start of a word", async (t) => {
+    const { given, get, names } = startSearching(t);
+    given.restaurant({ name: "鳥風別館", nameLatin: "Sumibi Torikaze Annex" });
+    given.restaurant({ name: "鳥風", nameLatin: "Sumibi Torikaze" });
+    given.restaurant({
+        name: "Joe’s Tonkatsu Shibuya",
+        nameLatin: "Main",
+        nearestStation: { name: "新大久保", nameLatin: "Shin-Ōkubo" },
+    });
+    const suggested = async (q) => namesOf((await get("/suggestions", { q })).restaurants);
+
+    for (const [found, keywords] of [
+        [2, ["sumibitorikaze", "SumibiTori", "tori kaze", "sumibitori kaze", "sumibi-torikaze"]],
+        [1, ["torikazeannex", "joes", "joe'stonkatsu", "tonkatsushibuya", "shinokubo"]],
+        [0, ["sushi", "shibuyamain", "mainshin"]],
+    ]) {
+        for (const q of keywords) {
+            assert.equal((await names({ q })).length, found, q);
+            assert.equal((await names({ q, ...TOKYO_STATION })).length, found, q);
+        }
+    }
+    assert.deepEqual(await suggested("sumibitorikaze"), ["鳥風", "鳥風別館"]);
+    assert.deepEqual(await suggested("shinokubo"), []);
+});
+
+test("a name that was indexed by 1.0.0 is found without its spaces too", async (t) => {
+    const copyOf = mkdtempSync(join(tmpdir(), "soraseki-test-"));
+    t.after(() => rmSync(copyOf, { recursive: true }));
+    cpSync(join(import.meta.dirname, "../../fixtures/data-1.0.0"), copyOf, { recursive: true });
+    const unmigrated = new Database(dataPaths(copyOf).databaseFile);
+    addIndexFunctions(unmigrated);
+    unmigrated.exec("UPDATE restaurants SET nameLatin = 'Sumibi Maruyama'").close();
+
+    const { names } = startSearching(t, { copyOf });
+    assert.deepEqual(await names({ q: "sumibimaruyama" }), ["炭火焼肉まるやま"]);
 });
 
 test("the search bar suggests places, genres, and restaurants by name", async (t) => {
