@@ -7,7 +7,8 @@ import { catalogue } from "./catalogue.js";
 // a prefecture, so the whole text is tried first.
 const placesNamed = (query) => {
     const places = placesMatching(query);
-    return places.length > 0 ? places : placesMatching(query.replace(/[(（〈<＜].*/, ""));
+    const name = query.replace(/[(（〈<＜].*/, "");
+    return places.length > 0 || name === query ? places : placesMatching(name);
 };
 
 // With nothing typed, the best-known dining areas.
