@@ -1,9 +1,11 @@
+import { MINUTE } from "@soraseki/domain/time.js";
 import Database from "better-sqlite3";
 import { addIndexFunctions } from "../features/search/indexFunctions.js";
 import { migrate } from "./migrate.js";
 
 export const openDatabase = (file) => {
-    const db = new Database(file);
+    // Another process may be migrating, which holds the lock far longer than a request would wait.
+    const db = new Database(file, { timeout: 10 * MINUTE });
     db.pragma("journal_mode = WAL");
     // With WAL it opens as NORMAL, which can lose an acknowledged booking in a power cut.
     db.pragma("synchronous = FULL");
@@ -12,5 +14,6 @@ export const openDatabase = (file) => {
     db.pragma("secure_delete = FAST");
     addIndexFunctions(db);
     migrate(db);
+    db.pragma("busy_timeout = 5000");
     return db;
 };
