@@ -3,6 +3,7 @@ import { TEST_LOGINS } from "@soraseki/dev/logins.js";
 import { LIMITS } from "@soraseki/domain/limits.js";
 import { createTestApi } from "../support/api.js";
 import { LOOPBACK } from "../support/webApp.js";
+import { eventful } from "./eventfulDatabase.js";
 
 // The restaurants around Tokyo Station, with something in every list.
 const demo = async (api) => {
@@ -59,7 +60,7 @@ const long = async (api) => {
     return accounts;
 };
 
-const FILLERS = { demo, empty, long };
+const FILLERS = { demo, empty, eventful, long };
 
 // The real server early on a Friday evening, with the `accounts` of its test logins.
 const serve = async (name) => {

@@ -28,7 +28,8 @@ export const ja = {
     shortDate: "{{month}}{{day}}日",
     fullDate: "{{year}}年{{month}}{{day}}日",
     month: "{{year}}年{{month}}",
-    afterMidnight: "{{when}}（{{night}}曜深夜）",
+    // Word joiners keep what is in the brackets on one line.
+    afterMidnight: "{{when}}（{{night}}\u2060曜\u2060深\u2060夜）",
     minutes: "{{minutes}}分",
     hours: "{{hours}}時間",
     hoursAndMinutes: "{{hours}}時間{{minutes}}分",

@@ -9,7 +9,9 @@ const Banner = ({ heading, figure, caption, icon, children }) => (
     <Gradient style={styles.banner}>
         <Row>
             <Stack gap={0} fill>
-                <Text tone="white">{heading}</Text>
+                <Text tone="white" numberOfLines={2}>
+                    {heading}
+                </Text>
                 <Text variant="figure" tone="white">
                     {figure}
                 </Text>

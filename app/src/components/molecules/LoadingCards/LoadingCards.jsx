@@ -1,13 +1,18 @@
 import { useTranslation } from "react-i18next";
+import { narrowColumn, wideColumn } from "../../../theme";
 import Card from "../../atoms/Card/Card";
 import Skeleton from "../../atoms/Skeleton/Skeleton";
 import Stack from "../../atoms/Stack/Stack";
 import { styles } from "./styles";
 
-const LoadingCards = ({ count = 3, photo, style }) => {
+const LoadingCards = ({ count = 3, photo, wide, style }) => {
     const { t } = useTranslation();
     return (
-        <Stack role="progressbar" aria-label={t("common.loading")} style={[styles.list, style]}>
+        <Stack
+            role="progressbar"
+            aria-label={t("common.loading")}
+            style={[wide ? wideColumn : narrowColumn, styles.list, style]}
+        >
             {Array.from({ length: count }, (_, index) => (
                 <Card key={index}>
                     {photo && <Skeleton height={130} />}

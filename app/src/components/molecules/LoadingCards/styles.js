@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
-import { GUTTER, wideColumn } from "../../../theme";
+import { GUTTER } from "../../../theme";
 
 export const styles = StyleSheet.create({
-    list: { ...wideColumn, flexShrink: 1, padding: GUTTER, overflow: "hidden" },
+    list: { flexShrink: 1, padding: GUTTER, overflow: "hidden" },
 });

@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
 import { useBottomSpace, useLayout } from "../../../theme";
 import Spinner from "../../atoms/Spinner/Spinner";
+import LoadingCards from "../LoadingCards/LoadingCards";
 import PullToRefresh from "../PullToRefresh/PullToRefresh";
 import QueryView from "../QueryView/QueryView";
 import { styles } from "./styles";
@@ -9,7 +10,14 @@ import { styles } from "./styles";
 const idOf = ({ id }) => id;
 
 // An endless list of cards over a query made with `paged`, in two columns on a tablet.
-const PagedList = ({ query, renderItem, header, empty, loading, ...props }) => {
+const PagedList = ({
+    query,
+    renderItem,
+    header,
+    empty,
+    loading = <LoadingCards wide />,
+    ...props
+}) => {
     const { columns } = useLayout();
     const paddingBottom = useBottomSpace();
     const { hasNextPage, isFetchingNextPage } = query;
