@@ -5,16 +5,11 @@ import { planWeek } from "@soraseki/domain/slotPattern.js";
 import { addDays, MINUTE } from "@soraseki/domain/time.js";
 import { hoursOf } from "../restaurants/sql.js";
 import * as daySql from "./daySql.js";
-import * as patternSql from "./patternSql.js";
+import { findPattern } from "./patternSql.js";
 import { daysToHorizon, oneDay, spanOf, stillToCome } from "./spans.js";
 import * as sql from "./sql.js";
-import { inSlotBatch } from "./summarySql.js";
 
 const LONGEST_STAY = STAY_MINUTES.max * MINUTE;
-
-// A step holds the write lock, so bookings wait for as long as this many rows take.
-export const ROWS_PER_STEP = 250;
-const DAYS_PER_TURN = 7;
 
 // One day past the horizon, so that each day is ready before it comes on sale.
 export const daysToFill = (now) => {
@@ -35,8 +30,9 @@ const putSlots = (db, restaurantId, { open, stored }) => {
         if (isSameSize && old.outsideHours === outsideHours) continue;
 
         const key = `${seats} ${stayMinutes} ${outsideHours}`;
-        if (!kinds.has(key))
+        if (!kinds.has(key)) {
             kinds.set(key, { seats, stayMinutes, outsideHours, ids: [], starts: [] });
+        }
         if (old) kinds.get(key).ids.push(old.id);
         else kinds.get(key).starts.push(start);
     }
@@ -72,22 +68,7 @@ export const fillDays = ({ db, clock }, { restaurantId, pattern: json }, ...runs
 // Call before changing a day by hand. A day that the pattern has not reached gets its slots first,
 // since it never will afterwards.
 export const takeOverDay = (context, restaurantId, day) => {
-    const stored = patternSql.findPattern(context.db, restaurantId);
+    const stored = findPattern(context.db, restaurantId);
     if (stored && day > stored.filledThrough) fillDays(context, stored, oneDay(day));
     daySql.markEdited(context.db, { restaurantId, day });
 };
-
-export const fillDaysAhead = (context) =>
-    inSlotBatch(context.db, () => {
-        const due = daysToFill(context.clock.now());
-        for (let rows = 0; rows < ROWS_PER_STEP;) {
-            const stored = patternSql.furthestBehind(context.db, due.lastDay);
-            if (!stored) return false;
-            const [, firstDay] = [addDays(stored.filledThrough, 1), due.firstDay].sort();
-            const [lastDay] = [addDays(firstDay, DAYS_PER_TURN - 1), due.lastDay].sort();
-            // Planning a week costs about as much as ten rows, even when it opens none.
-            rows += 10 + fillDays(context, stored, { firstDay, lastDay });
-            patternSql.setFilledThrough(context.db, { ...stored, lastDay });
-        }
-        return true;
-    });

@@ -1,7 +1,6 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { HOUR, MINUTE } from "@soraseki/domain/time.js";
-import { fillDaysAhead } from "./fillActions.js";
-import { sweepOldDays } from "./sweepActions.js";
+import { fillDaysAhead, sweepOldDays } from "./jobActions.js";
 
 // SQLite keeps no queue for its write lock: another server's booking only gets in if the lock is
 // free when it next looks. So each step is followed by a rest several times as long.

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { buildServer } from "@soraseki/server/app.js";
 import { openDataFolder } from "@soraseki/server/dataFolder.js";
-import { fillDaysAhead } from "@soraseki/server/features/slots/fillActions.js";
+import { fillDaysAhead } from "@soraseki/server/features/slots/jobActions.js";
 import { savePattern } from "@soraseki/server/features/slots/patternActions.js";
 import * as fc from "fast-check";
 import { startApi } from "../../support/api.js";
