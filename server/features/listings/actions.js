@@ -21,7 +21,7 @@ const whyNotDeletable = (db, { id, status, submittedAt }) => {
 };
 
 // All that its manager sees of a restaurant, hidden and expired items included.
-export const listingOf = ({ db, clock }, manager, restaurantId) => {
+export const listingOf = ({ db, clock, supportEmail }, manager, restaurantId) => {
     const restaurant = ownedRestaurant(db, manager, restaurantId);
     const { id } = restaurant;
     return {
@@ -29,6 +29,7 @@ export const listingOf = ({ db, clock }, manager, restaurantId) => {
         ...scheduleOf(db, id, clock.now()),
         approvalNeeded: approvalNeeded(db, restaurant),
         deletable: !whyNotDeletable(db, restaurant),
+        supportEmail,
         photos: galleryOf(db, id),
         courses: coursesOf(db, id),
         coupons: everyCouponOf(db, id),

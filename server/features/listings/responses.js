@@ -15,6 +15,7 @@ export const listingResponse = restaurantResponse.extend({
     moderationReason: z.string().nullable(),
     approvalNeeded: z.enum(["manager", "restaurant"]).nullable(),
     deletable: z.boolean(),
+    supportEmail: z.string().optional(),
     photos: z.array(managedPhotoResponse),
     courses: z.array(courseResponse),
     coupons: z.array(managedCouponResponse),

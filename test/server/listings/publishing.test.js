@@ -91,3 +91,10 @@ test("only an admin unhides, and unhiding does not renew a place under New", asy
     admin.unhideRestaurant(api, older.id);
     assert.deepEqual(await newest(api), [newer.id, older.id]);
 });
+
+test("the manager of a hidden restaurant is told whom to ask", async (t) => {
+    const api = startApi(t, { supportEmail: "help@example.com" });
+    const hidden = api.given.restaurant({ status: "hidden" });
+    const { supportEmail } = await managerOf(api, hidden.manager).view(hidden);
+    assert.equal(supportEmail, "help@example.com");
+});
