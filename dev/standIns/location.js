@@ -1,5 +1,5 @@
 import { JAPAN_ZONE } from "@soraseki/domain/time.js";
-import { phoneSettings } from "./phoneSettings";
+import { changePhoneSettings, phoneSettings } from "./phoneSettings";
 
 const TOKYO_STATION_FORECOURT = { lat: 35.6814, lng: 139.7656 };
 
@@ -23,6 +23,8 @@ const isAllowed = async () => phoneSettings().place !== "denied";
 export const location = {
     isAllowed,
     askPermission: isAllowed,
+    // As if the diner allowed location there and came back.
+    openSettings: async () => changePhoneSettings({ place: "tokyo" }),
     position: async () => {
         const { place } = phoneSettings();
         return place.lat === undefined ? POSITIONS[place]() : place;

@@ -118,6 +118,7 @@ test("an area with no matches leads to the nearest one, and locating comes back"
 }) => {
     given.restaurant({ name: "Osaka Bar", lat: 34.7, lng: 135.5, onlineBooking: false });
     const page = await openApp("/map", { place: SHINJUKU });
+    await expectCentred(mark(page, "My location"), searchMap(page));
 
     await checkbox(page, "Book now").click();
     await expect(text(page, "Nothing in Japan fits these filters.")).toBeVisible();
@@ -154,6 +155,10 @@ test("denied location leads to the area picker, and the map centres on the last 
 
     await page.reload();
     await expectAtShinjuku();
+
+    for (const name of ["Use current location", "Settings", "Use current location"])
+        await button(page, name).click();
+    await expectCentred(mark(page, "My location"), searchMap(page));
 });
 
 test("the list takes the place of a map that has no key or fails to load", async ({

@@ -78,6 +78,7 @@ test("times that have passed drop off, and so does a remembered date", async ({ 
     await api.travelTo("2027-01-10 12:00");
     await page.reload();
     await expect(button(page, "Date")).toBeVisible();
+    await expect(button(page, "Area: My location · 1 km")).toBeVisible();
     await expectListed(page, ["Test Kitchen"]);
 });
 

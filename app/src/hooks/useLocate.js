@@ -2,7 +2,7 @@ import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { haversineMeters } from "@soraseki/domain/geo.js";
 import { isInJapan } from "@soraseki/domain/japan.js";
 import { focusManager } from "@tanstack/react-query";
-import { useCallback, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { useDevice } from "../services/device";
 import { chooseSpot, currentSpot, followsDiner } from "../stores/filters";
 
@@ -54,18 +54,28 @@ export const useLocate = () => {
     return { locate, locating };
 };
 
-// Keeps the position up to date while a screen is in view. It never prompts or complains.
+// Never prompts or complains.
+const updatePosition = async (location) => {
+    if (!followsDiner() || !(await location.isAllowed())) return;
+    const { position } = await findPosition(location, { mayPrompt: false });
+    if (position && followsDiner()) moveTo(position);
+};
+
+// Keeps the position up to date while a screen is in view.
 export const useFollowDiner = () => {
     const { location } = useDevice();
     useFocusEffect(
         useCallback(() => {
-            const follow = async () => {
-                if (!followsDiner() || !(await location.isAllowed())) return;
-                const { position } = await findPosition(location, { mayPrompt: false });
-                if (position && followsDiner()) moveTo(position);
-            };
-            follow();
-            return focusManager.subscribe((inFront) => inFront && follow());
+            updatePosition(location);
+            return focusManager.subscribe((inFront) => inFront && updatePosition(location));
         }, [location]),
     );
+};
+
+// For a search that the app may start at. Only once, or its list would reset as the diner walks.
+export const useFirstPosition = () => {
+    const { location } = useDevice();
+    useEffect(() => {
+        if (!currentSpot()) updatePosition(location);
+    }, [location]);
 };

@@ -34,6 +34,7 @@ export const en = {
     station: "{{name}} Station",
     stationCredit: "Station data: 駅データ.jp",
     pickInstead: "Pick a station or area to search around.",
+    settings: "Settings",
     reasons: {
         denied: "Location access isn't allowed",
         off: "Location is switched off",
@@ -150,6 +151,7 @@ export const ja = {
     station: "{{name}}駅",
     stationCredit: "駅情報: 駅データ.jp",
     pickInstead: "お店を探す駅やエリアを選んでください。",
+    settings: "設定",
     reasons: {
         denied: "位置情報の利用が許可されていません",
         off: "位置情報がオフになっています",

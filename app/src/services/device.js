@@ -20,6 +20,7 @@ import { createContext, use } from "react";
  * @typedef {object} LocationService
  * @property {() => Promise<boolean>} isAllowed Never prompts.
  * @property {() => Promise<boolean>} askPermission
+ * @property {() => Promise<void>} openSettings The app's page in the phone's settings.
  * @property {(options: {mayPrompt: boolean}) => Promise<{lat: number, lng: number}>} position
  *     Rejects when location is switched off, and may never settle without a fix.
  */

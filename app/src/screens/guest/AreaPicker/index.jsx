@@ -10,6 +10,7 @@ import SearchScreen from "../../../components/molecules/SearchScreen/SearchScree
 import Section from "../../../components/molecules/Section/Section";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
+import { useDevice } from "../../../services/device";
 import { useAreaPicker } from "./useAreaPicker";
 
 const AreaPicker = ({ route }) => {
@@ -17,6 +18,9 @@ const AreaPicker = ({ route }) => {
     const { reason, toResults } = route.params ?? {};
     const { q, bar, places, lastArea, locating, pick, pickFirst, pickPosition } =
         useAreaPicker(toResults);
+
+    const { location } = useDevice();
+    const toSettings = { title: t("search.settings"), onPress: () => location.openSettings() };
 
     const list = (title, items) => (
         <Section title={title}>
@@ -43,6 +47,7 @@ const AreaPicker = ({ route }) => {
                             tone="pending"
                             title={t(`search.reasons.${reason}`)}
                             message={t("search.pickInstead")}
+                            action={reason === "denied" && toSettings}
                         />
                     )}
                     <Section title={t("search.chooseArea")}>

@@ -5,6 +5,7 @@ import Field from "../../../components/molecules/Field/Field";
 import Page from "../../../components/molecules/Page/Page";
 import Screen from "../../../components/molecules/Screen/Screen";
 import Section from "../../../components/molecules/Section/Section";
+import { useFirstPosition } from "../../../hooks/useLocate";
 import AreaChoice from "./AreaChoice";
 import BudgetChoice from "./BudgetChoice";
 import GenreChoice from "../../../components/molecules/GenreChoice/GenreChoice";
@@ -26,6 +27,7 @@ const SECTIONS = [
 // With `inPlace` it returns to the list or map that opened it.
 const Filters = ({ navigation, route }) => {
     const { t } = useTranslation();
+    useFirstPosition();
     const { control, filters, counted, change, reset, submit } = useFilterForm(() =>
         route.params?.inPlace ? navigation.goBack() : navigation.replace("Results"),
     );

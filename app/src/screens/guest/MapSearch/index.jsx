@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
 import RoundButton from "../../../components/atoms/RoundButton/RoundButton";
 import Screen from "../../../components/molecules/Screen/Screen";
+import { useFirstPosition } from "../../../hooks/useLocate";
 import ResultMap from "./ResultMap";
 
 const MapSearch = ({ navigation }) => {
     const { t } = useTranslation();
+    useFirstPosition();
     const findArea = (
         <RoundButton
             icon="search"

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import RoundButton from "../../../components/atoms/RoundButton/RoundButton";
 import Screen from "../../../components/molecules/Screen/Screen";
+import { useFirstPosition } from "../../../hooks/useLocate";
 import { useHasMap } from "../../../services/map";
 import { isBookNow, useFilters } from "../../../stores/filters";
 import ResultMap from "../MapSearch/ResultMap";
@@ -18,6 +19,7 @@ const titleOf = (filters) => {
 
 const Results = () => {
     const { t } = useTranslation();
+    useFirstPosition();
     const [showsMap, setShowsMap] = useState(false);
     const toggle = useHasMap() && (
         <RoundButton

@@ -4,12 +4,14 @@ import SearchScreen from "../../../components/molecules/SearchScreen/SearchScree
 import Section from "../../../components/molecules/Section/Section";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
+import { useFirstPosition } from "../../../hooks/useLocate";
 import { forgetSearches, keyOfEntry } from "../../../stores/recentSearches";
 import EntryRow from "../../../components/molecules/EntryRow/EntryRow";
 import { useSearch } from "./useSearch";
 
 const Search = () => {
     const { t } = useTranslation();
+    useFirstPosition();
     const { q, bar, groups, source, open } = useSearch();
     const searchForText = () => q && open({ q });
     const clearRecent = {
