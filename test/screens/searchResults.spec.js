@@ -61,14 +61,28 @@ test("empty results offer counted ways out, which the next search forgets", asyn
     }
 });
 
-test("times that have passed drop off, and so does a remembered date", async ({ api, openApp }) => {
+test("a date reaches only the pages opened from its search, and drops off once past", async ({
+    api,
+    openApp,
+}) => {
     const restaurant = api.given.restaurant();
-    for (const time of ["12:00", "18:30", "19:30"])
+    for (const time of ["12:00", "18:30", "19:30", "20:30"])
         api.given.slot(restaurant, `2027-01-09 ${time}`);
+    api.given.slot(restaurant, "2027-01-08 21:00");
     const page = await openApp("/results");
     await expectListed(page, ["Test Kitchen"]);
     await changeChip(page, "Date", radio(page, "Tomorrow"), radio(page, "19:00"));
     await expect(timesOn(page, "Test Kitchen")).toHaveText(["18:30", "19:30"]);
+
+    const nextTimes = button(page, /^Book .+ at Test Kitchen/);
+    await text(page, "Test Kitchen").click();
+    await expect(nextTimes).toHaveText(["18:30", "19:30", "20:30"]);
+    await button(page, "Book a table").click();
+    await expect(radio(page, /^18:30/)).toBeVisible();
+    await page.goto(`/restaurants/${restaurant.id}`);
+    await expect(nextTimes).toHaveText(["21:00"]);
+    await page.goto("/results");
+    await expect(timesOn(page, "Test Kitchen")).toHaveCount(2);
 
     await api.travelTo("2027-01-09 18:10");
     await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));

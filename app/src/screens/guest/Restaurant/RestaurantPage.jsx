@@ -9,7 +9,6 @@ import HeartButton from "../../../components/molecules/HeartButton/HeartButton";
 import Notice from "../../../components/molecules/Notice/Notice";
 import Page from "../../../components/molecules/Page/Page";
 import { useBookmarks } from "../../../hooks/useBookmarks";
-import { useFilters } from "../../../stores/filters";
 import { showToast } from "../../../stores/toast";
 import { useFormat } from "../../../utils/useFormat";
 import AccessSection from "./AccessSection";
@@ -24,13 +23,14 @@ import Reports from "./Reports";
 import { BAR_HEIGHT, styles } from "./styles";
 import Summary from "./Summary";
 import TopBar from "./TopBar";
+import { useSearchedVisit } from "./useSearchedVisit";
 
 const RestaurantPage = ({ restaurant, isPreview, error, onRefresh }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const name = useFormat().name(restaurant);
     const { isSaved, toggle } = useBookmarks();
-    const { party } = useFilters();
+    const { party, date } = useSearchedVisit();
     const [isPastGallery, setPastGallery] = useState(false);
     const galleryEnd = useGallerySize().height - useSafeAreaInsets().top - BAR_HEIGHT;
 
@@ -46,7 +46,7 @@ const RestaurantPage = ({ restaurant, isPreview, error, onRefresh }) => {
         open,
         book:
             isListed && restaurant.onlineBooking
-                ? (choice) => open("Booking", { party, ...choice })
+                ? (choice) => open("Booking", { party, ...(date && { date }), ...choice })
                 : undefined,
     };
 

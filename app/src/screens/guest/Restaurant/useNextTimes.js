@@ -1,4 +1,3 @@
-import { useRoute } from "@react-navigation/native";
 import { bookableWindow } from "@soraseki/domain/bookable.js";
 import { nearestThatFit } from "@soraseki/domain/seatings.js";
 import { diningInstant, japanDate } from "@soraseki/domain/time.js";
@@ -6,16 +5,13 @@ import { useEffect } from "react";
 import { useRefreshOnReturn } from "../../../hooks/useRefreshOnReturn";
 import { useDays, useSlots } from "../../../queries/slots";
 import { useNow } from "../../../stores/clock";
-import { useFilters } from "../../../stores/filters";
+import { useSearchedVisit } from "./useSearchedVisit";
 
 const TIMES_SHOWN = 3;
 
 // Times with room for the remembered party, from the day and around the time searched for.
 export const useNextTimes = (restaurantId) => {
-    const { party, ...filters } = useFilters();
-    // Elsewhere the last search's date is out of sight, and would make tonight look full.
-    const { time, date: searched } = useRoute().params.fromSearch ? filters : {};
-    const firstDay = searched && searched !== "today" ? searched : "";
+    const { party, time, date: firstDay = "" } = useSearchedVisit();
     const now = useNow();
     const days = useDays(restaurantId);
     const date = days.data?.items.find(
