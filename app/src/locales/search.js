@@ -178,9 +178,9 @@ export const ja = {
     anyDate: "日付未定",
     anyTime: "時間未定",
     otherDate: "他の日",
-    otherTime: "ほかの時間",
+    otherTime: "他の時間",
     timeHint: "前後1時間の空席を探します",
-    partyHint: "日付を選ぶと、この人数で入れるお店に絞り込めます。",
+    partyHint: "日付を選ぶと、この人数の空席で絞り込めます。",
     options: "こだわり条件",
     toggles: {
         onlineBooking: "ネット予約可",

@@ -16,7 +16,7 @@ const TOKYO_STATION = {
 };
 
 // What a new search starts from. The place, the radius and the party size carry over.
-export const NO_FILTERS = {
+const NO_FILTERS = {
     q: "",
     // Overrides the radius for one search: kilometres, or "anywhere".
     reach: null,

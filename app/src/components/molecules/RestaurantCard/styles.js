@@ -3,12 +3,13 @@ import { palette, radius, TOUCH_TARGET } from "../../../theme";
 
 export const styles = StyleSheet.create({
     photo: { width: "100%", aspectRatio: 2.4 },
-    sideBySide: { flexDirection: "row" },
-    thumbnail: { width: 88, height: 88, margin: 14, marginRight: 0, borderRadius: radius.control },
+    compact: { padding: 14 },
+    thumbnail: { width: 80, height: 80, borderRadius: radius.control },
     words: { paddingHorizontal: 14, paddingTop: 10, paddingBottom: 12 },
-    distance: { paddingTop: 3 },
+    clearOfHeart: { marginRight: 30 },
+    besideName: { paddingTop: 3 },
     heart: { position: "absolute", top: 8, right: 8 },
-    heartOnThumbnail: { position: "absolute", top: 4, left: 4 },
+    heartOnCard: { position: "absolute", top: 4, right: 4 },
     times: { marginTop: -2, paddingHorizontal: 14, paddingBottom: 14 },
     time: {
         flex: 1,

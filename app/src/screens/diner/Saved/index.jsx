@@ -52,7 +52,7 @@ const Saved = ({ navigation }) => {
                     query={query}
                     renderItem={card}
                     empty={empty}
-                    loading={<LoadingCards count={5} />}
+                    loading={<LoadingCards wide count={5} />}
                 />
             ) : (
                 empty

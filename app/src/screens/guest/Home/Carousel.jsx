@@ -54,7 +54,7 @@ export const CarouselSkeleton = () => {
                 <Stack key={width}>
                     <Skeleton width={90} />
                     <Row gap={POSTER_GAP}>
-                        {[1, 2, 3].map((key) => (
+                        {[1, 2, 3, 4, 5, 6].map((key) => (
                             <Skeleton key={key} width={width} height={height * 1.5} />
                         ))}
                     </Row>

@@ -1,7 +1,7 @@
 import { GENRE_SLUGS } from "@soraseki/domain/genres.js";
 import { useTranslation } from "react-i18next";
 import Chip from "../../../components/atoms/Chip/Chip";
-import Row from "../../../components/atoms/Row/Row";
+import ChipGroup from "../../../components/atoms/ChipGroup/ChipGroup";
 import Stack from "../../../components/atoms/Stack/Stack";
 import SectionLabel from "../../../components/molecules/SectionLabel/SectionLabel";
 import { useFormat } from "../../../utils/useFormat";
@@ -15,7 +15,7 @@ const GenreShortcuts = ({ onPick }) => {
     return (
         <Stack gap={4} style={styles.inset}>
             <SectionLabel title={t("search.browseGenres")} />
-            <Row wrap style={styles.genres}>
+            <ChipGroup>
                 {COMMONEST.map((genre) => (
                     <Chip
                         key={genre}
@@ -23,7 +23,7 @@ const GenreShortcuts = ({ onPick }) => {
                         onPress={() => onPick(genre)}
                     />
                 ))}
-            </Row>
+            </ChipGroup>
         </Stack>
     );
 };

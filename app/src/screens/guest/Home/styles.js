@@ -38,5 +38,4 @@ export const styles = StyleSheet.create({
     posters: { gap: POSTER_GAP, paddingHorizontal: GUTTER, paddingVertical: 8 },
     posterWords: { paddingHorizontal: 12, paddingTop: 9, paddingBottom: 11 },
     skeleton: { paddingLeft: GUTTER, overflow: "hidden" },
-    genres: { rowGap: 0 },
 });

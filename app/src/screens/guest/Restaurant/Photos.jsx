@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Chip from "../../../components/atoms/Chip/Chip";
-import Row from "../../../components/atoms/Row/Row";
+import OneOf from "../../../components/molecules/OneOf/OneOf";
 import PhotoGrid from "../../../components/molecules/PhotoGrid/PhotoGrid";
 import Section from "../../../components/molecules/Section/Section";
 
@@ -17,23 +16,13 @@ const Photos = ({ photos }) => {
     return (
         <Section title={t("restaurant.photos.title")}>
             {kinds.length > 1 && (
-                <Row
-                    gap={0}
-                    wrap
-                    role="radiogroup"
-                    aria-label={t("restaurant.photos.title")}
-                    style={{ columnGap: 6 }}
-                >
-                    {["all", ...kinds].map((kind) => (
-                        <Chip
-                            key={kind}
-                            role="radio"
-                            title={t(`restaurant.photos.${kind}`)}
-                            on={kind === chosen}
-                            onPress={() => setWanted(kind)}
-                        />
-                    ))}
-                </Row>
+                <OneOf
+                    label={t("restaurant.photos.title")}
+                    options={["all", ...kinds]}
+                    value={chosen}
+                    titleOf={(kind) => t(`restaurant.photos.${kind}`)}
+                    onPick={setWanted}
+                />
             )}
             <PhotoGrid photos={ofKind(chosen)} most={6} />
         </Section>

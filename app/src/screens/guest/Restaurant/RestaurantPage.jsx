@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Row from "../../../components/atoms/Row/Row";
 import Stack from "../../../components/atoms/Stack/Stack";
 import ErrorNotice from "../../../components/molecules/ErrorNotice/ErrorNotice";
 import HeartButton from "../../../components/molecules/HeartButton/HeartButton";
@@ -10,6 +9,7 @@ import Notice from "../../../components/molecules/Notice/Notice";
 import Page from "../../../components/molecules/Page/Page";
 import { useBookmarks } from "../../../hooks/useBookmarks";
 import { showToast } from "../../../stores/toast";
+import { useLayout } from "../../../theme";
 import { useFormat } from "../../../utils/useFormat";
 import AccessSection from "./AccessSection";
 import Actions from "./Actions";
@@ -31,6 +31,7 @@ const RestaurantPage = ({ restaurant, isPreview, error, onRefresh }) => {
     const name = useFormat().name(restaurant);
     const { isSaved, toggle } = useBookmarks();
     const { party, date } = useSearchedVisit();
+    const { isTablet } = useLayout();
     const [isPastGallery, setPastGallery] = useState(false);
     const galleryEnd = useGallerySize().height - useSafeAreaInsets().top - BAR_HEIGHT;
 
@@ -49,6 +50,12 @@ const RestaurantPage = ({ restaurant, isPreview, error, onRefresh }) => {
                 ? (choice) => open("Booking", { party, ...(date && { date }), ...choice })
                 : undefined,
     };
+    const practicalities = (
+        <>
+            <AccessSection {...sectionProps} />
+            <Details {...sectionProps} />
+        </>
+    );
 
     return (
         <>
@@ -73,8 +80,8 @@ const RestaurantPage = ({ restaurant, isPreview, error, onRefresh }) => {
                 }
             >
                 <Gallery restaurant={restaurant} />
-                <Row gap={18} align="flex-start" wrap style={styles.body}>
-                    <Stack gap={18} style={styles.column}>
+                <Stack gap={18} style={[styles.body, isTablet && styles.sideBySide]}>
+                    <Stack gap={18} fill={isTablet}>
                         <ErrorNotice error={error} onRetry={onRefresh} />
                         {isPreview && <Notice icon="eye" title={t("restaurant.preview")} />}
                         {!isListed && (
@@ -90,14 +97,14 @@ const RestaurantPage = ({ restaurant, isPreview, error, onRefresh }) => {
                         )}
                         <Coupons {...sectionProps} />
                         <Courses {...sectionProps} />
+                        {isTablet && practicalities}
                     </Stack>
-                    <Stack gap={18} style={styles.column}>
+                    <Stack gap={18} fill={isTablet}>
                         <Photos photos={restaurant.photos} />
                         <Reports {...sectionProps} />
-                        <AccessSection {...sectionProps} />
-                        <Details {...sectionProps} />
+                        {!isTablet && practicalities}
                     </Stack>
-                </Row>
+                </Stack>
             </Page>
         </>
     );

@@ -58,7 +58,7 @@ const RestaurantView = ({ query: { data, error, refetch }, isPreview }) => {
                 <>
                     <TopBar />
                     <Skeleton {...gallerySize} style={styles.gallery} />
-                    <LoadingCards />
+                    <LoadingCards wide />
                 </>
             )}
         </View>

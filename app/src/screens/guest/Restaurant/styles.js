@@ -9,8 +9,8 @@ export const styles = StyleSheet.create({
     screen: { flex: 1, backgroundColor: palette.page },
     flush: { padding: 0 },
     body: { padding: GUTTER, paddingTop: 14, paddingBottom: 0 },
-    // Two fit side by side on a tablet.
-    column: { flexBasis: 340, flexGrow: 1, flexShrink: 1 },
+    sideBySide: { flexDirection: "row" },
+    course: { gap: 2, paddingHorizontal: 14, paddingVertical: 10 },
     topBar: { ...acrossTop, zIndex: 1 },
     seeThrough: { pointerEvents: "box-none" },
     statusShade: { ...acrossTop, pointerEvents: "none" },

@@ -24,7 +24,7 @@ const ResultList = () => {
     return (
         <PagedList
             query={results}
-            loading={<LoadingCards photo />}
+            loading={<LoadingCards wide photo />}
             header={<Summary filters={filters} found={results.data} />}
             empty={<NothingFound filters={filters} query={query} />}
             renderItem={(restaurant) => (
