@@ -1,5 +1,5 @@
 import { useAdminRecord } from "../../../queries/admin";
-import RestaurantView from "../../guest/Restaurant/RestaurantView";
+import RestaurantView from "../../shared/RestaurantView/RestaurantView";
 
 const AdminPreview = ({ route }) => (
     <RestaurantView

@@ -1,6 +1,6 @@
 import { useRefreshOnReturn } from "../../../hooks/useRefreshOnReturn";
 import { useRestaurant } from "../../../queries/restaurants";
-import RestaurantView from "./RestaurantView";
+import RestaurantView from "../../shared/RestaurantView/RestaurantView";
 
 const Restaurant = ({ route }) => {
     const query = useRestaurant(route.params.restaurantId);

@@ -1,5 +1,5 @@
 import { usePreview } from "../../../queries/listings";
-import RestaurantView from "../../guest/Restaurant/RestaurantView";
+import RestaurantView from "../../shared/RestaurantView/RestaurantView";
 
 const RestaurantPreview = ({ route }) => (
     <RestaurantView query={usePreview(route.params.restaurantId)} isPreview />
