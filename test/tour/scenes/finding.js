@@ -21,6 +21,7 @@ export default [
         {
             genre: [tap("search.genre")],
             when: [tap("search.date")],
+            sort: [tap("search.sorts.distance")],
             bookNow: { path: "/", steps: [tap("common.bookNow")] },
             noMatch: {
                 path: "/search",
@@ -37,6 +38,15 @@ export default [
             hours: [tap("restaurant.hours.openUntil")],
             photo: [tap("restaurant.photos.numbered")],
             phoneOnly: { path: "/restaurants/13" },
+            searched: {
+                path: "/results",
+                steps: [
+                    tap("search.date"),
+                    tap("common.tomorrow"),
+                    tap("search.showCount_other"),
+                    tap(/^(Sakaba Hoshiai|酒場 星合)$/),
+                ],
+            },
             gone: empty,
         },
     ),
