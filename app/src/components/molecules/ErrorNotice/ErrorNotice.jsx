@@ -1,17 +1,19 @@
 import { useTranslation } from "react-i18next";
 import Notice from "../Notice/Notice";
 
-// A failed call, shown in place: "No connection" with Retry, or the server's own message.
+// A failed call, shown in place: "No connection", or the server's own message.
 const ErrorNotice = ({ error, onRetry, style }) => {
     const { t } = useTranslation();
     if (!error) return null;
-    if (!error.isOffline) return <Notice tone="danger" title={error.message} style={style} />;
+    const { isOffline, status, code, message } = error;
+    // A refusal with no code came from a proxy, not from one of the API's rules.
+    const mayPass = isOffline || status === 429 || !code;
     return (
         <Notice
             tone="danger"
-            icon="cloud-offline-outline"
-            title={t("common.noConnection")}
-            action={onRetry && { title: t("common.retry"), onPress: onRetry }}
+            icon={isOffline ? "cloud-offline-outline" : undefined}
+            title={isOffline ? t("common.noConnection") : message}
+            action={mayPass && onRetry && { title: t("common.retry"), onPress: onRetry }}
             style={style}
         />
     );
