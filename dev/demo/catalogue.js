@@ -8,9 +8,9 @@ export const inTurn = (choices, turn) => choices[turn % choices.length];
 
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
-// A sunflower's spiral scatters them evenly, up to about 300 m out.
+// A sunflower's spiral scatters them evenly, up to about 550 m out.
 const spotIn = ({ lat, lng, address }, turn) => {
-    const reach = 0.00065 * Math.sqrt(turn + 0.5);
+    const reach = 0.0012 * Math.sqrt(turn + 0.5);
     const block = address.startsWith("京都") ? "" : `${(turn % 2) + 1}丁目`;
     return {
         lat: lat + reach * Math.sin(turn * GOLDEN_ANGLE),
