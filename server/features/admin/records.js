@@ -1,10 +1,9 @@
 // Each kind of record as an admin sees it, by its id.
 import { found } from "../../http/refusal.js";
-import { photoUrls } from "../../services/photoUrls.js";
 import { findUser } from "../accounts/sql.js";
 import { couponSql } from "../listings/offerSql.js";
 import { approvalNeeded } from "../listings/statusActions.js";
-import { findPhoto } from "../photos/gallerySql.js";
+import { managedPhoto } from "../photos/galleryActions.js";
 import { fullReport } from "../reports/actions.js";
 import { findRestaurant } from "../restaurants/sql.js";
 
@@ -28,9 +27,6 @@ export const RECORDS = {
         };
     },
     reports: fullReport,
-    photos: (db, id) => {
-        const photo = found(findPhoto(db, id));
-        return withRestaurant(db, { ...photo, ...photoUrls(photo.uploadId) });
-    },
+    photos: (db, id) => withRestaurant(db, managedPhoto(db, id)),
     coupons: (db, id) => withRestaurant(db, found(couponSql.find(db, id))),
 };

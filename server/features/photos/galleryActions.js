@@ -1,16 +1,19 @@
 import { LIMITS } from "@soraseki/domain/limits.js";
 import { inTransaction } from "../../db/statements.js";
 import { found } from "../../http/refusal.js";
-import { photoUrls } from "../../services/photoUrls.js";
 import { ownedRestaurant } from "../restaurants/actions.js";
 import * as sql from "./gallerySql.js";
 import { galleryFull } from "./refusals.js";
 import { checkOwnUpload } from "./uploadActions.js";
 import { markUsed } from "./uploadSql.js";
+import { privateUrls } from "./viewActions.js";
 
-const withUrls = (photo) => ({ ...photo, ...photoUrls(photo.uploadId) });
+const withUrls = (db, photo) => ({ ...photo, ...privateUrls(db, photo.uploadId) });
 
-export const galleryOf = (db, restaurantId) => sql.photosOf(db, restaurantId).map(withUrls);
+export const managedPhoto = (db, id) => withUrls(db, found(sql.findPhoto(db, id)));
+
+export const galleryOf = (db, restaurantId) =>
+    sql.photosOf(db, restaurantId).map((photo) => withUrls(db, photo));
 
 const ownedGallery = (db, manager, restaurantId) =>
     galleryOf(db, ownedRestaurant(db, manager, restaurantId).id);
@@ -31,7 +34,7 @@ export const attachPhoto = ({ db }, manager, restaurantId, { uploadId, kind }) =
         if (attached) return attached;
         checkRoom(gallery);
         const order = gallery.length;
-        return withUrls(sql.insertPhoto(db, { restaurantId, uploadId, kind, order }));
+        return withUrls(db, sql.insertPhoto(db, { restaurantId, uploadId, kind, order }));
     });
 
 const ownedPhoto = (db, manager, id) => {
@@ -47,7 +50,7 @@ export const changePhoto = ({ db }, manager, id, { kind, order }) =>
         const { photo, others } = ownedPhoto(db, manager, id);
         if (kind) sql.setKind(db, { id: photo.id, kind });
         if (order !== undefined) arrange(db, others.toSpliced(order, 0, photo));
-        return withUrls(sql.findPhoto(db, photo.id));
+        return managedPhoto(db, photo.id);
     });
 
 export const removePhoto = ({ db, clock }, manager, id) =>

@@ -95,3 +95,31 @@ test("a reporter's list holds only their own, and says why one is hidden", async
     assert.deepEqual(each(reports, "status"), ["published", "hidden"]);
     assert.deepEqual(each(reports, "moderationReason"), [null, "Names a member of staff."]);
 });
+
+test("a hidden report's or photo's files open only for its owner and the admins", async (t) => {
+    const api = startReporting(t);
+    const { call, ok, decide, restaurant } = api;
+    const as = restaurant.manager;
+    const fetched = async (url) => {
+        const { status, headers } = await call(`GET ${url}`);
+        return `${status} ${headers["cache-control"]}`;
+    };
+    const body = { uploadId: (await uploadPhoto(api, as)).id };
+    await api.publish({ photoUrls: [(await uploadPhoto(api, api.reporter)).url] });
+    const ownersView = {
+        reports: async () => (await api.ownReports())[0].photos[0],
+        photos: () => ok(`POST /manager/restaurants/${restaurant.id}/photos`, { as, body }),
+    };
+
+    for (const [kind, view] of Object.entries(ownersView)) {
+        const { url, cardUrl } = await view();
+        const hidden = await decide(kind, { id: 1 }, "hide");
+        for (const old of [url, cardUrl, `${url}?key=wrong`]) {
+            assert.equal(await fetched(old), "404 no-store");
+        }
+        assert.equal(await fetched(hidden.url ?? hidden.photoUrls[0]), "200 no-store");
+        assert.equal(await fetched((await view()).cardUrl), "200 no-store");
+        await decide(kind, { id: 1 }, "unhide");
+        assert.equal(await fetched(url), "200 private, max-age=86400");
+    }
+});
