@@ -104,8 +104,8 @@ export const en = {
         effect: "They are signed out, their upcoming bookings are cancelled, and their points and vouchers are frozen.",
         effect_manager:
             "They are signed out, their own bookings are cancelled, and their points and vouchers are frozen. Their restaurants are hidden and waiting requests declined; confirmed tables stand.",
-        reason: "Note (optional)",
-        readBy: "Only admins will read this",
+        reason: "Reason (optional)",
+        readBy: "This is mailed to them",
         done: "Suspended “{{name}}”",
     },
     restore: {
@@ -174,7 +174,7 @@ export const ja = {
     suspended: "利用停止中",
     suspendedOn: "{{date}}から利用停止中",
     noneSuspended: "利用停止中の会員はいません",
-    noneSuspendedNote: "アカウントを開くと、履歴の確認や利用停止ができます。",
+    noneSuspendedNote: "利用停止は各アカウントから行えます。",
     ownAccount: "ご自身のアカウントです。利用停止にできるのは、ほかの管理者だけです。",
     tabs: { profile: "基本情報", bookings: "予約", points: "ポイント", vouchers: "お食事券" },
     memberSince: "登録日",
@@ -197,7 +197,7 @@ export const ja = {
         verb: "却下",
         question: "「{{name}}」の申請を却下しますか？",
         effect: "一般会員になります。再申請もできます。",
-        effect_restaurants: "下書きに戻ります。担当者は修正して再申請できます。",
+        effect_restaurants: "下書きに戻ります。修正後に再申請できます。",
         reason: "理由",
         readBy: "申請者に表示されます",
         done: "「{{name}}」の申請を却下しました",
@@ -225,8 +225,8 @@ export const ja = {
         effect: "ログアウトされ、今後の予約はキャンセル、ポイントとお食事券は凍結されます。",
         effect_manager:
             "ログアウトされ、本人の予約はキャンセル、ポイントとお食事券は凍結されます。担当店舗は非表示になり、回答待ちのリクエストはお断りになります。確定済みの予約は残ります。",
-        reason: "メモ（任意）",
-        readBy: "管理者だけに表示されます",
+        reason: "理由（任意）",
+        readBy: "本人にメールで通知されます",
         done: "「{{name}}」を利用停止にしました",
     },
     restore: {

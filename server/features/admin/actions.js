@@ -1,6 +1,8 @@
+import { isDeepStrictEqual } from "node:util";
 import { inTransaction } from "../../db/statements.js";
 import { wrongStatus } from "../listings/refusals.js";
 import * as listings from "../listings/statusActions.js";
+import { mailDecision } from "../notifications/actions.js";
 import { listVouchers } from "../points/actions.js";
 import * as users from "./accountActions.js";
 import { RECORDS } from "./records.js";
@@ -36,12 +38,38 @@ const DECISIONS = {
     coupons: hidable(sql.setHidden.coupons),
 };
 
-// Gives the record as it then is. A decision can be repeated, so a retry is safe.
-export const decide = (context, admin, { kind, id, decision, reason }) =>
+const toAccount =
+    (topic) =>
+    ({ id }) => ({ userId: id, topic });
+
+const toManager = ({ id, managerId, name, nameLatin }) => ({
+    userId: managerId,
+    topic: `restaurant ${id}`,
+    restaurant: { name, nameLatin },
+});
+
+const MAILED = {
+    "users.approve": toAccount("application"),
+    "users.reject": toAccount("application"),
+    "users.suspend": toAccount("suspension"),
+    "users.restore": toAccount("suspension"),
+    "restaurants.approve": toManager,
+    "restaurants.reject": toManager,
+    "restaurants.hide": toManager,
+    "restaurants.unhide": toManager,
+};
+
+// Gives the record as it then is. A repeat changes nothing and mails nobody, so a retry is safe.
+export const decide = (context, admin, { kind, id, decision, reason, mailReason = true }) =>
     inTransaction(context.db, () => {
-        const read = () => RECORDS[kind](context.db, id);
-        DECISIONS[kind][decision](context, read(), { reason, admin });
-        return read();
+        const before = RECORDS[kind](context.db, id);
+        DECISIONS[kind][decision](context, before, { reason, admin });
+        const after = RECORDS[kind](context.db, id);
+        const event = `${kind}.${decision}`;
+        if (event in MAILED && !isDeepStrictEqual(before, after)) {
+            mailDecision(context, { event, ...MAILED[event](after), reason: mailReason && reason });
+        }
+        return after;
     });
 
 // Whoever knows a code can spend it. Its end is enough to tell which one a diner means.

@@ -1,7 +1,7 @@
 import { diningDayOf } from "@soraseki/domain/time.js";
 import { pageOf } from "../../http/paging.js";
 import { found } from "../../http/refusal.js";
-import { deleteMessagesTo, queueMessage } from "./outboxSql.js";
+import { deleteMessagesTo, queueDecision, queueMessage } from "./outboxSql.js";
 import * as sql from "./sql.js";
 import { wordNotification } from "./wording.js";
 
@@ -45,6 +45,12 @@ export const announce = (context, booking, event) => {
 
 export const remind = (context, booking) =>
     notify(context, booking, { kind: "reminder", audience: "diner", ...NEWS });
+
+export const mailDecision = ({ db, clock, mail }, { userId, topic, ...decision }) => {
+    if (!mail) return;
+    const message = { userId, topic, decision: JSON.stringify(decision) };
+    queueDecision(db, { ...message, channel: "mail", now: clock.now() });
+};
 
 export const forgetMessagesTo = ({ db }, user) => deleteMessagesTo(db, user.id);
 

@@ -1,6 +1,7 @@
 import { bookingAt } from "@soraseki/domain/bookingStatus.js";
 import { MINUTE } from "@soraseki/domain/time.js";
 import { inTransaction } from "../../db/statements.js";
+import { wordDecision } from "./decisionWording.js";
 import { deleteMessage, findRecipient, takeDueMessages } from "./outboxSql.js";
 import { findNotification } from "./sql.js";
 import { wordMail, wordSms } from "./wording.js";
@@ -16,19 +17,24 @@ const isStillTrue = (notification, now) => {
     return kind === "reminder" ? status === "confirmed" && start > now : kind === status;
 };
 
-// Resolves to whether the message is done with.
-const attempt = async (context, word, { notificationId, channel, attempts }) => {
-    const { db, clock, log } = context;
+const contentOf = ({ db, clock, supportEmail }, word, { decision, notificationId }, language) => {
+    if (decision) return wordDecision(JSON.parse(decision), language, supportEmail);
     const notification = findNotification(db, notificationId);
-    const recipient = findRecipient(db, { userId: notification.userId, channel });
-    if (!recipient || !isStillTrue(notification, clock.now())) return true;
+    return isStillTrue(notification, clock.now()) && word(notification, language);
+};
+
+// Resolves to whether the message is done with.
+const attempt = async (context, word, message) => {
+    const { db, log } = context;
+    const { id, notificationId, channel, attempts } = message;
+    const recipient = findRecipient(db, message);
     try {
-        const { address, language } = recipient;
-        await context[channel].send({ to: address, ...word(notification, language) });
+        const content = recipient && contentOf(context, word, message, recipient.language);
+        if (content) await context[channel].send({ to: recipient.address, ...content });
         return true;
     } catch (err) {
         const givenUp = attempts >= MOST_ATTEMPTS;
-        log.warn({ err, notificationId, channel, attempts, givenUp }, "A message was not sent");
+        log.warn({ err, id, notificationId, channel, attempts, givenUp }, "A message was not sent");
         return givenUp;
     }
 };

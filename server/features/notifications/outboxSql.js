@@ -6,8 +6,12 @@ const REACHABLE_USER = `FROM users WHERE id = :userId AND deletedAt IS NULL AND 
 export const findRecipient = one(`SELECT ${ADDRESS} AS address, language ${REACHABLE_USER}`);
 
 export const queueMessage = run(`
-    INSERT INTO outbox (notificationId, channel, dueAt)
-    SELECT :notificationId, :channel, :now ${REACHABLE_USER}`);
+    INSERT INTO outbox (userId, notificationId, channel, dueAt)
+    SELECT id, :notificationId, :channel, :now ${REACHABLE_USER}`);
+
+export const queueDecision = run(`
+    INSERT OR REPLACE INTO outbox (userId, topic, decision, channel, dueAt)
+    SELECT id, :topic, :decision, :channel, :now ${REACHABLE_USER}`);
 
 // Taking a message already sets its next try. That keeps other servers off it meanwhile, and
 // needs no repair if this one dies while sending.
@@ -16,10 +20,6 @@ export const takeDueMessages = all(`
     WHERE channel = :channel AND dueAt <= :now
     RETURNING * ORDER BY dueAt LIMIT :limit`);
 
-export const deleteMessage = run(
-    "DELETE FROM outbox WHERE notificationId = :notificationId AND channel = :channel",
-);
+export const deleteMessage = run("DELETE FROM outbox WHERE id = :id");
 
-export const deleteMessagesTo = run(
-    "DELETE FROM outbox WHERE notificationId IN (SELECT id FROM notifications WHERE userId = ?)",
-);
+export const deleteMessagesTo = run("DELETE FROM outbox WHERE userId = ?");

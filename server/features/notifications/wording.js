@@ -28,7 +28,7 @@ const eventOf = ({ kind, endedBy }, events) => {
     return (["declined", "cancelled"].includes(kind) && events[endedBy]) || events[kind];
 };
 
-const joined = (separator, parts) => parts.filter(Boolean).join(separator);
+export const joined = (separator, parts) => parts.filter(Boolean).join(separator);
 
 // Titles hold nothing that a user typed, so they are safe as mail subjects.
 export const wordNotification = (notification, language) => {
