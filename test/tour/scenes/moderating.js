@@ -11,7 +11,15 @@ export default [
             choose: { path: "/reports/new", steps: [tap("reports.choose")] },
         },
     ),
-    scenesOf("AdminQueue", { as, path: "/admin" }, { reject: [tap("admin.reject.verb")], empty }),
+    scenesOf(
+        "AdminQueue",
+        { as, path: "/admin" },
+        {
+            approve: [tap("admin.approve.verb")],
+            reject: [tap("admin.reject.verb")],
+            empty: { ...empty, path: "/admin?kind=restaurant" },
+        },
+    ),
     scenesOf(
         "AdminContent",
         { as, path: "/admin/content/all" },
@@ -33,6 +41,7 @@ export default [
             suspend: [tap("admin.suspend.verb")],
             bookings: [tap("admin.tabs.bookings")],
             points: [tap("admin.tabs.points")],
+            vouchers: [tap("admin.tabs.vouchers")],
         },
     ),
 ].flat();

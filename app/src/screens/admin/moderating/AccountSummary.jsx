@@ -2,7 +2,6 @@ import { formatPhone } from "@soraseki/domain/phone.js";
 import { useTranslation } from "react-i18next";
 import IconTile from "../../../components/atoms/IconTile/IconTile";
 import Tag from "../../../components/atoms/Tag/Tag";
-import { PICTURE_SIZE } from "./styles";
 import Summary from "./Summary";
 
 const AccountSummary = ({ user, onPress }) => {
@@ -11,12 +10,7 @@ const AccountSummary = ({ user, onPress }) => {
     return (
         <Summary
             picture={
-                <IconTile
-                    icon="person"
-                    tone={suspendedAt ? "danger" : "action"}
-                    size={PICTURE_SIZE}
-                    round
-                />
+                <IconTile icon="person" tone={suspendedAt ? "danger" : "action"} size={44} round />
             }
             tags={
                 <>

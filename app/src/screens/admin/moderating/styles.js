@@ -1,11 +1,12 @@
 import { StyleSheet } from "react-native";
 import { GUTTER, radius, wideColumn } from "../../../theme";
 
-export const PICTURE_SIZE = 64;
+const COVER_SIZE = 64;
 
 export const styles = StyleSheet.create({
-    cover: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: radius.control },
+    cover: { width: COVER_SIZE, height: COVER_SIZE, borderRadius: radius.control },
+    picture: { alignSelf: "flex-start" },
     button: { minWidth: 88 },
     block: { padding: 14 },
-    search: { ...wideColumn, paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 2 },
+    search: { ...wideColumn, paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 8 },
 });
