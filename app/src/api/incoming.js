@@ -1,4 +1,5 @@
 import { client } from "./client";
+import { listingUrl } from "./listings";
 
 const CHANGE_PATHS = { noShow: "no-show", restaurantCancel: "cancel" };
 
@@ -6,10 +7,7 @@ const pathOf = (id) => `/manager/bookings/${encodeURIComponent(id)}`;
 
 // `list` is "requests", "unmarked" or, for a day's sheet, "bookings".
 export const fetchIncoming = (restaurantId, list, { signal, ...params }) =>
-    client.get(`/manager/restaurants/${encodeURIComponent(restaurantId)}/${list}`, {
-        params,
-        signal,
-    });
+    client.get(`${listingUrl(restaurantId)}/${list}`, { params, signal });
 
 export const fetchGuestBooking = (id) => client.get(pathOf(id));
 

@@ -1,6 +1,6 @@
 import { client, sentOnce } from "./client";
 
-const listingUrl = (id) => `/manager/restaurants/${encodeURIComponent(id)}`;
+export const listingUrl = (id) => `/manager/restaurants/${encodeURIComponent(id)}`;
 
 export const fetchListings = ({ signal, ...params }) =>
     client.get("/manager/restaurants", { params, signal });

@@ -1,14 +1,13 @@
 import { client } from "./client";
+import { listingUrl } from "./listings";
 
-const restaurantUrl = (id) => `/manager/restaurants/${encodeURIComponent(id)}`;
-const dayUrl = (id, date) => `${restaurantUrl(id)}/days/${encodeURIComponent(date)}`;
+const dayUrl = (id, date) => `${listingUrl(id)}/days/${encodeURIComponent(date)}`;
 
-export const fetchCalendar = (id) => client.get(`${restaurantUrl(id)}/slot-calendar`);
+export const fetchCalendar = (id) => client.get(`${listingUrl(id)}/slot-calendar`);
 
-export const savePattern = (id, pattern) =>
-    client.put(`${restaurantUrl(id)}/slot-pattern`, pattern);
+export const savePattern = (id, pattern) => client.put(`${listingUrl(id)}/slot-pattern`, pattern);
 
-export const deletePattern = (id) => client.delete(`${restaurantUrl(id)}/slot-pattern`);
+export const deletePattern = (id) => client.delete(`${listingUrl(id)}/slot-pattern`);
 
 export const fetchDay = (id, date) => client.get(dayUrl(id, date));
 
@@ -16,7 +15,7 @@ export const changeDay = (id, date, changes) => client.patch(dayUrl(id, date), c
 
 export const resetDay = (id, date) => client.post(`${dayUrl(id, date)}/reset`, {});
 
-export const addSlot = (id, slot) => client.post(`${restaurantUrl(id)}/slots`, { slots: [slot] });
+export const addSlot = (id, slot) => client.post(`${listingUrl(id)}/slots`, { slots: [slot] });
 
 export const changeSlot = (slotId, changes) => client.patch(`/manager/slots/${slotId}`, changes);
 

@@ -8,11 +8,10 @@ const SEAT_TAPS = { mutationKey: ["seatTaps"] };
 
 const dayKey = (restaurantId, date) => [...MANAGER_SLOTS, restaurantId, date];
 
-export const useSlotCalendar = (restaurantId, options) =>
+export const useSlotCalendar = (restaurantId) =>
     useAccountQuery({
         queryKey: [...MANAGER_SLOTS, restaurantId],
         queryFn: () => api.fetchCalendar(restaurantId),
-        ...options,
     });
 
 // A manager answers the phone with this on screen, so it keeps up with online bookings.

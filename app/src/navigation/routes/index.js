@@ -2,12 +2,11 @@ import account from "./account";
 import admin from "./admin";
 import auth from "./auth";
 import booking from "./booking";
-import editors from "./editors";
+import manager from "./manager";
 import map from "./map";
 import reports from "./reports";
 import restaurant from "./restaurant";
 import search from "./search";
-import slots from "./slots";
 
 // Each route is { screen, path?, access?, options? }. `path` is the link that opens it, and
 // `access` is "signedIn" or the role that it is for.
@@ -16,12 +15,11 @@ export const ROUTES = {
     ...admin,
     ...auth,
     ...booking,
-    ...editors,
+    ...manager,
     ...map,
     ...reports,
     ...restaurant,
     ...search,
-    ...slots,
 };
 
 // These routes are the tabs, in order; the rest are stacked over them.

@@ -3,11 +3,16 @@ import CouponList from "../../screens/manager/CouponList";
 import CourseEditor from "../../screens/manager/CourseEditor";
 import CourseList from "../../screens/manager/CourseList";
 import HoursEditor from "../../screens/manager/HoursEditor";
+import IncomingBookings from "../../screens/manager/IncomingBookings";
 import ManagerDashboard from "../../screens/manager/ManagerDashboard";
 import NewRestaurant from "../../screens/manager/NewRestaurant";
 import PhotoManager from "../../screens/manager/PhotoManager";
 import ProfileEditor from "../../screens/manager/ProfileEditor";
+import RedeemVoucher from "../../screens/manager/RedeemVoucher";
 import RestaurantPreview from "../../screens/manager/RestaurantPreview";
+import SlotCalendar from "../../screens/manager/SlotCalendar";
+import SlotDay from "../../screens/manager/SlotDay";
+import SlotPattern from "../../screens/manager/SlotPattern";
 
 const ofRestaurant = (screen, path) => ({
     screen,
@@ -26,4 +31,9 @@ export default {
     CouponList: ofRestaurant(CouponList, "coupons"),
     CouponEditor: ofRestaurant(CouponEditor, "coupons/edit"),
     RestaurantPreview: ofRestaurant(RestaurantPreview, "preview"),
+    IncomingBookings: ofRestaurant(IncomingBookings, "bookings"),
+    RedeemVoucher: ofRestaurant(RedeemVoucher, "redeem"),
+    SlotCalendar: ofRestaurant(SlotCalendar, "slots"),
+    SlotDay: ofRestaurant(SlotDay, "slots/:date"),
+    SlotPattern: ofRestaurant(SlotPattern, "slot-pattern"),
 };
