@@ -59,5 +59,5 @@ test("acceptance 1: from an empty database, an approved manager's restaurant is 
     await expect(text(diner, "Your table is booked")).toBeVisible();
 
     await row(manager, "Bookings").click();
-    await expect(text(manager, "19:00 · Aoi, 2")).toBeVisible();
+    await expect(row(manager, "19:00 Confirmed Aoi 2 people")).toBeVisible();
 });

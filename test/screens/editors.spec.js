@@ -35,6 +35,10 @@ test("a new manager follows the checklist to a live restaurant", async ({ api, o
     await button(page, "Preview").click();
     await expect(button(page, "Book a table")).toBeVisible();
     await button(page, "Back").click();
+    // A slot that is sold out has no seats on sale.
+    api.given.booking(api.given.user(), api.given.slot({ id: 1 }, "2027-01-09 18:00", 2), {
+        partySize: 2,
+    });
     await steps.publish(page);
     await expect(text(page, "No seats are on sale")).toBeVisible();
     await steps.openSlots(page);
@@ -113,7 +117,8 @@ test("hours are copied to other days, and a booking that they cut off is listed"
     await button(page, "Copy Friday's hours").click();
     await page.getByRole("checkbox", { name: "Sun" }).click();
     await button(page, "Copy").click();
-    await field(page, "Closed on 20 Jan 2027").click();
+    for (const day of [20, 21]) await field(page, `Closed on ${day} Jan 2027`).click();
+    await button(page, "Reopen 21 Jan 2027").click();
     await button(page, "Save").click();
     await expect(row(page, "Mori")).toBeVisible();
 
@@ -144,7 +149,7 @@ test("photos are retried or refused one by one, then arranged and deleted", asyn
 
     await button(page, "Photo 2 · Food").click();
     await page.getByRole("radio", { name: "Interior" }).click();
-    await button(page, "Make it the cover").click();
+    await button(page, "Set as cover").click();
     await button(page, "Done").click();
     await expect(button(page, "Photo 1 · Interior · Cover")).toBeVisible();
     await button(page, "Photo 2 · Food").click();
@@ -164,13 +169,11 @@ test("a course and a coupon are added, changed and deleted", async ({ api, openA
     await field(page, "Price per person").fill("３，８００円");
     await button(page, "Save").click();
     await expect(text(page, "¥3,800")).toBeVisible();
-    let slowSave;
-    await page.route(`${api.url}/manager/courses/*`, (route) => (slowSave = route), { times: 1 });
-    await button(page, "Edit Omakase").click();
+    const slowSave = await steps.holdNextRequest(page, `${api.url}/manager/courses/*`);
+    await row(page, "Omakase").click();
     await button(page, "Save").click();
     await button(page, "Back").click();
-    await expect.poll(() => Boolean(slowSave)).toBe(true);
-    await slowSave.abort();
+    await (await slowSave()).abort();
     await expect(text(page, "Not saved: No connection")).toBeVisible();
     await button(page, "Delete Omakase").click();
     await button(page, "Delete").click();
@@ -182,13 +185,18 @@ test("a course and a coupon are added, changed and deleted", async ({ api, openA
     await field(page, "Coupon title").fill("Free egg");
     await button(page, "Save").click();
     await expect(text(page, "On offer")).toBeVisible();
-    await button(page, "Edit Free egg").click();
+    await row(page, "Free egg").click();
+    await field(page, "Attach when booking").click();
     await field(page, "Offer it to diners").click();
     await button(page, "Save").click();
     await expect(text(page, "Paused")).toBeVisible();
     expect((await listingOf(api, restaurant)).coupons).toMatchObject([
-        { title: "Free egg", validFrom: "2027-01-08", active: false },
+        { title: "Free egg", validFrom: "2027-01-08", active: false, mustMentionAtBooking: true },
     ]);
+
+    api.db.exec("DELETE FROM coupons");
+    await row(page, "Free egg").click();
+    await expect(text(page, /^This was deleted meanwhile/)).toBeVisible();
 });
 
 test("a manager of several restaurants sees what an admin said, and deletes a draft", async ({
@@ -205,6 +213,7 @@ test("a manager of several restaurants sees what an admin said, and deletes a dr
 
     const page = await openApp("/manager", { as: manager });
     await expect(text(page, /Reported as closed/)).toBeVisible();
+    await expect(text(page, /then contact Soraseki's support/)).toBeVisible();
     await row(page, "Coupons.*1 hidden by an admin").click();
     await expect(text(page, "The terms are unclear")).toBeVisible();
     await button(page, "Back").click();

@@ -8,6 +8,7 @@ import {
     test,
     text,
 } from "../support/browser.js";
+import { holdNextRequest } from "../support/editorSteps.js";
 import { dinnerPattern } from "../support/patterns.js";
 
 const seatsOnSale = async (api, restaurant, date) => {
@@ -125,12 +126,21 @@ test("the pattern editor says what is wrong, and guards what was typed", async (
     api,
     openApp,
 }) => {
-    const restaurant = api.given.restaurant({ hours: everyDay("11:00", "23:00") });
+    const restaurant = api.given.restaurant({
+        hours: everyDay("11:00", "23:00"),
+        onlineBooking: false,
+    });
     const page = await openApp(`/manager/restaurants/${restaurant.id}/slots`, {
         as: restaurant.manager,
     });
     const [lastLunch, lastDinner] = [0, 1].map((place) => field(page, "Last seating").nth(place));
     const overlap = text(page, "These times overlap another sitting on the same day");
+
+    await button(page, "Set up").click();
+    await field(page, "Online booking").click();
+    await button(page, "Save").click();
+    await expect(text(page, "Not on sale")).toBeVisible();
+    await expect(text(page, /^Online booking is off/)).toBeHidden();
 
     await button(page, "Set up weekly pattern").click();
     await lastLunch.fill("1730");
@@ -148,7 +158,16 @@ test("the pattern editor says what is wrong, and guards what was typed", async (
     await button(page, "Match opening hours").click();
     await lastDinner.fill("24:00");
     await expect(page.getByText("outside your opening hours")).toBeVisible();
+
+    // A slow save leaves the manager wherever they have gone meanwhile.
+    const slowSave = await holdNextRequest(page, `${api.url}/**/slot-pattern`);
     await button(page, "Open 90 days of slots").click();
+    await button(page, "Back").click();
+    await button(page, "Sat 9 Jan · No slots").click();
+    await (await slowSave()).fallback();
+    await expect(text(page, "Weekly pattern saved")).toBeVisible();
+    await expect(button(page, "Edit the 11:00 slot")).toBeVisible();
+    await button(page, "Back").click();
 
     await button(page, "Delete weekly pattern").click();
     await button(page, "Delete").click();

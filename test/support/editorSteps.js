@@ -5,22 +5,32 @@ import { jpeg } from "./pictures.js";
 // A settings row, whose name goes on past its title.
 export const row = (page, title) => page.getByRole("button", { name: new RegExp(`^${title}`) });
 
+// A slow line. Gives the function that waits for the request and hands over its route.
+export const holdNextRequest = async (page, url) => {
+    let held;
+    await page.route(url, (route) => (held = route), { times: 1 });
+    return async () => {
+        await expect.poll(() => Boolean(held)).toBe(true);
+        return held;
+    };
+};
+
 const expectDashboard = (page) =>
     expect(page.getByRole("heading", { name: "Dashboard" })).toBeVisible();
 
 // On the new restaurant's form.
-export const fillProfile = async (page, { name, genre = "Ramen", station = "Shinjuku" }) => {
+const fillProfile = async (page, { name }) => {
     await field(page, "Restaurant name").fill(name);
     await button(page, "Choose genres").click();
-    await page.getByRole("checkbox", { name: genre, exact: true }).click();
+    await page.getByRole("checkbox", { name: "Ramen", exact: true }).click();
     await button(page, "Done").click();
     await page.getByRole("radio", { name: "¥3,000" }).click();
     await field(page, "Phone").fill("03-1234-5678");
     await field(page, "Address").fill("東京都新宿区西新宿1丁目");
     await button(page, "Find a station").click();
-    await page.getByRole("dialog").getByRole("textbox").fill(station);
-    await row(page, `${station} Station`).first().click();
-    await expect(page.getByRole("radio", { name: station, exact: true })).toBeChecked();
+    await page.getByRole("dialog").getByRole("textbox").fill("Shinjuku");
+    await row(page, "Shinjuku Station").first().click();
+    await expect(page.getByRole("radio", { name: "Shinjuku", exact: true })).toBeChecked();
     await field(page, "Online booking").click();
     await field(page, "Instant booking").click();
 };
@@ -34,9 +44,9 @@ export const addRestaurant = async (page, profile) => {
 };
 
 // "Dinner only" is 17:00 to 23:00 every day.
-export const setHours = async (page, usualWeek = "Dinner only") => {
+export const setHours = async (page) => {
     await button(page, "Next: set opening hours").click();
-    await row(page, usualWeek).click();
+    await row(page, "Dinner only").click();
     await button(page, "Save").click();
     await expectDashboard(page);
 };

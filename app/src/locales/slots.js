@@ -7,14 +7,13 @@ export const en = {
     daysOnSale_other: "{{count}} days open",
     onSaleUntil: "Until {{date}}",
     keepsFilling: "Until {{date}} · extends by itself",
-    patternPitch:
-        "Set your week once, and slots open for the next {{days}} days and keep opening by themselves.",
+    patternPitch: "Set your week once, and slots stay open {{days}} days ahead by themselves.",
     obstacles: {
-        noHours: "Enter your opening hours. The weekly pattern only sells times when you are open.",
-        phoneOnly:
-            "Online booking is off, so diners can't book these slots. Turn it on in the restaurant's profile.",
+        noHours: "The weekly pattern needs your opening hours.",
+        phoneOnly: "Online booking is off, so diners can't book these slots.",
         notLive: "Diners can book these slots once the restaurant is live.",
     },
+    mend: "Set up",
     dayStates: {
         onSale_one: "1 seat on sale",
         onSale_other: "{{count}} seats on sale",
@@ -129,15 +128,13 @@ export const ja = {
     daysOnSale_other: "{{count}}日分",
     onSaleUntil: "{{date}}まで販売中",
     keepsFilling: "{{date}}まで・自動で延長",
-    patternPitch:
-        "1週間の予定を一度設定すれば、{{days}}日先までの枠が開き、その後も自動で追加されます。",
+    patternPitch: "1週間分を設定すると、{{days}}日先までの枠が自動で開き続けます。",
     obstacles: {
-        noHours:
-            "営業時間を登録してください。週間パターンの枠は、営業時間内のものだけが販売されます。",
-        phoneOnly:
-            "ネット予約がオフのため、お客様はこの枠を予約できません。店舗情報でオンにしてください。",
+        noHours: "週間パターンで販売するには、営業時間の登録が必要です。",
+        phoneOnly: "ネット予約がオフのため、お客様はこの枠を予約できません。",
         notLive: "店舗が公開されると、お客様がこの枠を予約できるようになります。",
     },
+    mend: "設定",
     dayStates: {
         onSale_other: "{{count}}席を販売中",
         full: "満席",

@@ -1,15 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { dotted, useFormat } from "../../../utils/useFormat";
+import { useGuestName } from "../../../utils/useGuestName";
 import Stack from "../../atoms/Stack/Stack";
 import Notice from "../Notice/Notice";
 import SectionCard from "../SectionCard/SectionCard";
 import SettingsRow from "../SettingsRow/SettingsRow";
 import StatusPill from "../StatusPill/StatusPill";
 
-// Bookings that still stand at times when the restaurant is now closed. `onOpen` is optional.
+// Bookings that still stand at times when the restaurant is now closed.
 const CutOffBookings = ({ bookings, onOpen }) => {
     const { t } = useTranslation();
     const format = useFormat();
+    const nameOf = useGuestName();
     if (bookings.length === 0) return null;
     return (
         <Stack gap={8}>
@@ -22,12 +24,9 @@ const CutOffBookings = ({ bookings, onOpen }) => {
                 {bookings.map((booking) => (
                     <SettingsRow
                         key={booking.id}
-                        title={dotted(
-                            booking.guest.name ?? t("incoming.formerMember"),
-                            format.people(booking.partySize),
-                        )}
+                        title={dotted(nameOf(booking.guest), format.people(booking.partySize))}
                         subtitle={format.slotDateTime(booking.start)}
-                        onPress={onOpen && (() => onOpen(booking))}
+                        onPress={() => onOpen(booking)}
                     >
                         <StatusPill status={booking.status} />
                     </SettingsRow>

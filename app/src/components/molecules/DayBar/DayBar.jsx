@@ -24,9 +24,9 @@ const DayBar = ({ date, today, onChange }) => {
     );
     return (
         <Row style={styles.dayBar}>
-            <Row spread gap={0} style={styles.days}>
+            <Row gap={0} style={styles.days}>
                 {arrow("chevron-back", t("incoming.previousDay"), -1)}
-                <Row gap={2}>
+                <Row gap={2} wrap fill style={styles.middle}>
                     <Button
                         kind="plain"
                         small

@@ -7,5 +7,6 @@ export const styles = StyleSheet.create({
         backgroundColor: palette.bar,
         boxShadow: `inset 0 -1px ${palette.divider}`,
     },
-    days: { ...narrowColumn, paddingHorizontal: 14 },
+    days: { ...narrowColumn, paddingHorizontal: 14, paddingVertical: 4 },
+    middle: { justifyContent: "center" },
 });

@@ -1,18 +1,33 @@
 import { useTranslation } from "react-i18next";
-import EditorScreen from "../editing/EditorScreen";
-import CourseForm from "./CourseForm";
+import Field from "../../../components/molecules/Field/Field";
+import FieldGroup from "../../../components/molecules/FieldGroup/FieldGroup";
+import Pair from "../editing/Pair";
+import { COURSES } from "../offers/kinds";
+import OfferEditor from "../offers/OfferEditor";
 
-const CourseEditor = ({ route }) => {
+const BLANK_TERMS = { priceYen: "", minParty: "1", maxParty: "8" };
+
+const TermFields = ({ control }) => {
     const { t } = useTranslation();
-    const { restaurantId, offerId } = route.params;
+    const figure = (name) => ({
+        control,
+        name,
+        label: t(`editors.courses.${name}`),
+        inputMode: "numeric",
+    });
     return (
-        <EditorScreen
-            title={t(offerId ? "editors.courses.edit" : "editors.courses.add")}
-            restaurantId={restaurantId}
-        >
-            {(listing) => <CourseForm listing={listing} offerId={offerId} />}
-        </EditorScreen>
+        <FieldGroup title={t("editors.courses.terms")}>
+            <Field {...figure("priceYen")} icon="logo-yen" hint={t("editors.courses.priceHint")} />
+            <Pair>
+                <Field {...figure("minParty")} icon="person-outline" selectTextOnFocus />
+                <Field {...figure("maxParty")} icon="people-outline" selectTextOnFocus />
+            </Pair>
+        </FieldGroup>
     );
 };
+
+const CourseEditor = ({ route }) => (
+    <OfferEditor kind={COURSES} route={route} blankTerms={BLANK_TERMS} TermFields={TermFields} />
+);
 
 export default CourseEditor;

@@ -1,40 +1,26 @@
 import { useTranslation } from "react-i18next";
-import Row from "../../../components/atoms/Row/Row";
-import Stack from "../../../components/atoms/Stack/Stack";
 import Text from "../../../components/atoms/Text/Text";
 import { useFormat } from "../../../utils/useFormat";
-import OfferList from "../editing/OfferList";
+import { COURSES } from "../offers/kinds";
+import OfferList from "../offers/OfferList";
 
-const CourseOutline = ({ offer: { name, priceYen, description, ...party } }) => {
+const Terms = ({ offer: course }) => {
     const { t } = useTranslation();
     const format = useFormat();
     return (
-        <Stack gap={2}>
-            <Row align="flex-start">
-                <Text variant="title" fill>
-                    {name}
-                </Text>
-                <Text variant="title" tone="action">
-                    {format.yen(priceYen)}
-                </Text>
-            </Row>
-            <Text variant="caption">
-                {t("restaurant.courseParty", { party: format.partyRange(party) })}
+        <>
+            <Text variant="header" tone="action">
+                {format.yen(course.priceYen)}
             </Text>
-            {!!description && <Text numberOfLines={2}>{description}</Text>}
-        </Stack>
+            <Text variant="caption">
+                {t("restaurant.courseParty", { party: format.partyRange(course) })}
+            </Text>
+        </>
     );
 };
 
 const CourseList = ({ route }) => (
-    <OfferList
-        restaurantId={route.params.restaurantId}
-        collection="courses"
-        icon="restaurant-outline"
-        editor="CourseEditor"
-        nameOf={({ name }) => name}
-        Outline={CourseOutline}
-    />
+    <OfferList kind={COURSES} restaurantId={route.params.restaurantId} Terms={Terms} />
 );
 
 export default CourseList;

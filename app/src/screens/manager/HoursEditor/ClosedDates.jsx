@@ -2,9 +2,9 @@ import { addDays, diningDayOf } from "@soraseki/domain/time.js";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import Chip from "../../../components/atoms/Chip/Chip";
+import ChipGroup from "../../../components/atoms/ChipGroup/ChipGroup";
 import Labelled from "../../../components/atoms/Labelled/Labelled";
-import Row from "../../../components/atoms/Row/Row";
-import Tag from "../../../components/atoms/Tag/Tag";
 import Text from "../../../components/atoms/Text/Text";
 import ChoiceTile from "../../../components/molecules/ChoiceTile/ChoiceTile";
 import FieldGroup from "../../../components/molecules/FieldGroup/FieldGroup";
@@ -25,6 +25,7 @@ const ClosedDates = ({ control }) => {
         fieldState,
     } = useController({ control, name: "closedDates" });
     const toCome = dates.filter((date) => date >= today);
+    const toggle = (date) => onChange(toggled(dates, date).sort());
 
     return (
         <FieldGroup title={t("editors.hours.closedDates")}>
@@ -42,18 +43,25 @@ const ClosedDates = ({ control }) => {
                             label={t("editors.hours.closedOn", { date: format.fullDate(date) })}
                             chosen={dates.includes(date)}
                             disabled={date < today || date > lastDay}
-                            onPress={() => onChange(toggled(dates, date).sort())}
+                            onPress={() => toggle(date)}
                             style={styles.date}
                         />
                     )}
                 />
             </Labelled>
             {toCome.length > 0 && (
-                <Row gap={6} wrap>
+                <ChipGroup>
                     {toCome.map((date) => (
-                        <Tag key={date} icon="close-circle" title={format.date(date)} />
+                        <Chip
+                            key={date}
+                            on
+                            title={format.date(date)}
+                            label={t("editors.hours.reopen", { date: format.fullDate(date) })}
+                            trailingIcon="close"
+                            onPress={() => toggle(date)}
+                        />
                     ))}
-                </Row>
+                </ChipGroup>
             )}
         </FieldGroup>
     );

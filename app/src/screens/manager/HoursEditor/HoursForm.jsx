@@ -19,9 +19,10 @@ const HoursForm = ({ listing, onSaved }) => {
         <FormPage form={form}>
             {isBlank && (
                 <SectionCard title={t("editors.hours.startFrom")}>
-                    {Object.entries(USUAL_WEEKS).map(([name, periods]) => (
+                    {Object.entries(USUAL_WEEKS).map(([name, { icon, periods }]) => (
                         <SettingsRow
                             key={name}
+                            icon={icon}
                             title={t(`editors.hours.usual.${name}`)}
                             subtitle={periods.map(spanOf).join(t("formats.comma"))}
                             onPress={() => fillWeek(periods)}

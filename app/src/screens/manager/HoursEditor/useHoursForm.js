@@ -9,10 +9,10 @@ const LUNCH = { opens: "11:30", closes: "14:00" };
 const DINNER = { opens: "17:00", closes: "23:00" };
 
 export const USUAL_WEEKS = {
-    lunchAndDinner: [LUNCH, DINNER],
-    dinner: [DINNER],
-    allDay: [{ opens: "11:00", closes: "22:00" }],
-    late: [{ opens: "18:00", closes: "02:00" }],
+    lunchAndDinner: { icon: "restaurant-outline", periods: [LUNCH, DINNER] },
+    dinner: { icon: "wine-outline", periods: [DINNER] },
+    allDay: { icon: "sunny-outline", periods: [{ opens: "11:00", closes: "22:00" }] },
+    late: { icon: "moon-outline", periods: [{ opens: "18:00", closes: "02:00" }] },
 };
 
 // The form keeps the API's flat list of periods, so that each error lands on its own field.

@@ -6,6 +6,7 @@ import Field from "../../../components/molecules/Field/Field";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useChangeGuestBooking } from "../../../queries/incoming";
 import { dotted, useFormat } from "../../../utils/useFormat";
+import { useGuestName } from "../../../utils/useGuestName";
 
 const QUESTIONS = {
     decline: { icon: "close-circle-outline", reasonLabel: "incoming.optionalReason" },
@@ -20,6 +21,8 @@ const QUESTIONS = {
 const ChangeDialog = ({ booking: { id, start, guest, partySize }, change, onClose }) => {
     const { t } = useTranslation();
     const format = useFormat();
+    const nameOf = useGuestName();
+    const visit = dotted(format.slotDateTime(start), format.people(partySize));
     const { icon, reasonLabel, schema = declineSchema } = QUESTIONS[change];
     const { mutateAsync } = useChangeGuestBooking();
     const { control, submit, busy, error } = useSchemaForm(schema, {
@@ -31,7 +34,7 @@ const ChangeDialog = ({ booking: { id, start, guest, partySize }, change, onClos
             danger
             icon={icon}
             title={t(`incoming.${change}.question`)}
-            message={`${dotted(guest.name, format.slotDateTime(start), format.people(partySize))}\n${t("incoming.isFinal")}`}
+            message={[nameOf(guest), visit, t("incoming.isFinal")].join("\n")}
             cancelTitle={t("incoming.goBack")}
             confirmTitle={t(`incoming.${change}.yes`)}
             busy={busy}

@@ -14,18 +14,18 @@ import StatusPill from "../../../components/molecules/StatusPill/StatusPill";
 import { useCall } from "../../../hooks/useCall";
 import { useGuestBooking } from "../../../queries/incoming";
 import { useNow } from "../../../stores/clock";
+import { useGuestName } from "../../../utils/useGuestName";
 import NextSteps from "./NextSteps";
 
 const GuestDetails = ({ booking, onAsk }) => {
     const { t } = useTranslation();
     const call = useCall();
+    const nameOf = useGuestName();
     const { guest, reference, status, endedBy, reason } = booking;
     return (
         <>
-            <Row>
-                <Text variant="headline" fill>
-                    {guest.name ?? t("incoming.formerMember")}
-                </Text>
+            <Row spread wrap gap={4}>
+                <Text variant="headline">{nameOf(guest)}</Text>
                 <StatusPill status={status} />
             </Row>
             {["declined", "cancelled"].includes(status) && (

@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/atoms/Button/Button";
 import RoundButton from "../../../components/atoms/RoundButton/RoundButton";
 import Stack from "../../../components/atoms/Stack/Stack";
-import Text from "../../../components/atoms/Text/Text";
 import DayBanner from "../../../components/molecules/DayBanner/DayBanner";
 import DayBar from "../../../components/molecules/DayBar/DayBar";
+import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
 import ErrorNotice from "../../../components/molecules/ErrorNotice/ErrorNotice";
 import PagedList from "../../../components/molecules/PagedList/PagedList";
 import Screen from "../../../components/molecules/Screen/Screen";
@@ -26,6 +26,7 @@ const IncomingBookings = ({ navigation, route: { params } }) => {
     const { date, today, sheet, waiting, rows, sideError, refresh, open, question, ask } =
         useIncomingBookings(params);
     usePushPermission(sheet.isSuccess);
+    const openCalendar = () => navigation.navigate("SlotCalendar", { restaurantId }, { pop: true });
 
     const drawRow = {
         label: ({ title }) => <SectionLabel title={title} style={styles.label} />,
@@ -36,9 +37,12 @@ const IncomingBookings = ({ navigation, route: { params } }) => {
             <Button kind="plain" small title={title} busy={busy} onPress={onPress} />
         ),
         empty: () => (
-            <Text tone="muted" centred style={styles.empty}>
-                {t("incoming.empty")}
-            </Text>
+            <EmptyState
+                icon="people-outline"
+                title={t("incoming.empty")}
+                message={t("incoming.emptyAdvice")}
+                action={{ kind: "outline", title: t("incoming.checkSlots"), onPress: openCalendar }}
+            />
         ),
     };
     const dialog = question && <ChangeDialog {...question} onClose={() => ask(null)} />;
@@ -49,10 +53,8 @@ const IncomingBookings = ({ navigation, route: { params } }) => {
             action={
                 <RoundButton
                     icon="calendar-outline"
-                    label={t("incoming.slotCalendar")}
-                    onPress={() =>
-                        navigation.navigate("SlotCalendar", { restaurantId }, { pop: true })
-                    }
+                    label={t("slots.title")}
+                    onPress={openCalendar}
                 />
             }
         >

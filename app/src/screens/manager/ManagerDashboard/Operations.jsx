@@ -41,7 +41,7 @@ const Operations = ({ listing, parts: { slots, ...page }, open }) => {
                 <SectionCard>
                     <SettingsRow
                         icon="people-outline"
-                        title={t("editors.dashboard.bookings")}
+                        title={t("incoming.title")}
                         subtitle={t("editors.dashboard.bookingsHint")}
                         onPress={openBookings}
                     >
@@ -55,8 +55,8 @@ const Operations = ({ listing, parts: { slots, ...page }, open }) => {
                     </SettingsRow>
                     <SettingsRow {...slots.row} />
                     <SettingsRow
-                        icon="wallet-outline"
-                        title={t("editors.dashboard.redeem")}
+                        icon="gift-outline"
+                        title={t("incoming.voucher.title")}
                         subtitle={t("editors.dashboard.redeemHint")}
                         onPress={() => open("RedeemVoucher")}
                     />

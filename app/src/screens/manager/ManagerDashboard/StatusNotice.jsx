@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
 import Notice from "../../../components/molecules/Notice/Notice";
 
-const StatusNotice = ({ listing: { status, moderationReason: reason, approvalNeeded } }) => {
+const lines = (...parts) => parts.filter(Boolean).join("\n");
+
+// Where the restaurant stands with the admins, and what its manager can do about it.
+const StatusNotice = ({ listing: { status, moderationReason, approvalNeeded, supportEmail } }) => {
     const { t } = useTranslation();
-    const withReason = (advice) =>
-        [reason && t("editors.dashboard.reason", { reason }), t(advice)].filter(Boolean).join("\n");
+    const reason = moderationReason && t("editors.dashboard.reason", { reason: moderationReason });
 
     if (status === "pending") {
         return (
@@ -12,18 +14,29 @@ const StatusNotice = ({ listing: { status, moderationReason: reason, approvalNee
                 tone="pending"
                 icon="hourglass"
                 title={t("editors.dashboard.waiting")}
-                message={t(`editors.dashboard.goesLive.${approvalNeeded ?? "restaurant"}`)}
+                message={lines(
+                    t(`editors.dashboard.goesLive.${approvalNeeded ?? "restaurant"}`),
+                    t("editors.dashboard.waitingAdvice"),
+                )}
             />
         );
     }
     if (status === "hidden") {
+        const support = supportEmail ?? t("editors.dashboard.support");
         return (
-            <Notice
-                tone="danger"
-                icon="eye-off"
-                title={t("editors.hiddenByAdmin")}
-                message={withReason("editors.dashboard.hiddenAdvice")}
-            />
+            <>
+                <Notice
+                    tone="danger"
+                    icon="eye-off"
+                    title={t("editors.hiddenByAdmin")}
+                    message={lines(reason, t("editors.dashboard.hiddenEffect"))}
+                />
+                <Notice
+                    icon="mail"
+                    title={t("editors.dashboard.showAgain")}
+                    message={t("editors.dashboard.showAgainAdvice", { support })}
+                />
+            </>
         );
     }
     if (!reason) return null;
@@ -31,7 +44,7 @@ const StatusNotice = ({ listing: { status, moderationReason: reason, approvalNee
         <Notice
             tone="danger"
             title={t("editors.dashboard.rejected")}
-            message={withReason("editors.dashboard.rejectedAdvice")}
+            message={lines(reason, t("editors.dashboard.rejectedAdvice"))}
         />
     );
 };

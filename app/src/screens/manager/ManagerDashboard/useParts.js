@@ -10,7 +10,7 @@ export const useParts = (listing, open) => {
     const { t } = useTranslation();
     const today = useNow(diningDayOf);
     const calendar = useSlotCalendar(listing.id).data;
-    const daysOnSale = calendar?.days.filter(({ slotsOnSale }) => slotsOnSale > 0).length;
+    const daysOnSale = calendar?.days.filter(({ seatsOnSale }) => seatsOnSale > 0).length;
 
     const part = (name, screen, icon, isDone, summary) => ({
         isDone,

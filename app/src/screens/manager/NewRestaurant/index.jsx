@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import Screen from "../../../components/molecules/Screen/Screen";
-import ProfileForm from "../ProfileEditor/ProfileForm";
+import { useLeaveSaved } from "../editing/useLeaveSaved";
+import ProfileForm from "../profile/ProfileForm";
 
 const BLANK = {
     name: "",
@@ -19,15 +20,15 @@ const BLANK = {
 
 const NewRestaurant = ({ navigation }) => {
     const { t } = useTranslation();
+    const leaveSaved = useLeaveSaved({
+        leave: ({ id }) => navigation.popTo("ManagerDashboard", { restaurantId: id }),
+    });
     return (
         <Screen title={t("editors.restaurants.new")}>
             <ProfileForm
                 profile={BLANK}
                 button={{ title: t("editors.profile.saveDraft") }}
-                onSaved={({ id }) =>
-                    navigation.isFocused() &&
-                    navigation.popTo("ManagerDashboard", { restaurantId: id })
-                }
+                onSaved={leaveSaved}
             />
         </Screen>
     );

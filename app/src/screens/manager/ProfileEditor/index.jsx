@@ -2,7 +2,7 @@ import { formatPhone } from "@soraseki/domain/phone.js";
 import { useTranslation } from "react-i18next";
 import EditorScreen from "../editing/EditorScreen";
 import { useLeaveSaved } from "../editing/useLeaveSaved";
-import ProfileForm from "./ProfileForm";
+import ProfileForm from "../profile/ProfileForm";
 
 const ProfileEditor = ({ route }) => {
     const { t } = useTranslation();

@@ -10,11 +10,14 @@ const obstacleOf = ({ hours, onlineBooking, status }) => {
     return status === "live" ? null : "notLive";
 };
 
-const Overview = ({ restaurant, pattern, days }) => {
+const MENDED_IN = { noHours: "HoursEditor", phoneOnly: "ProfileEditor" };
+
+const Overview = ({ restaurant, pattern, days, onOpen }) => {
     const { t } = useTranslation();
     const format = useFormat();
     const onSale = days.filter(({ seatsOnSale }) => seatsOnSale > 0);
     const obstacle = obstacleOf(restaurant);
+    const editor = MENDED_IN[obstacle];
     return (
         <>
             <Banner
@@ -28,7 +31,13 @@ const Overview = ({ restaurant, pattern, days }) => {
                     })
                 }
             />
-            {obstacle && <Notice tone="pending" message={t(`slots.obstacles.${obstacle}`)} />}
+            {obstacle && (
+                <Notice
+                    tone="pending"
+                    message={t(`slots.obstacles.${obstacle}`)}
+                    action={editor && { title: t("slots.mend"), onPress: () => onOpen(editor) }}
+                />
+            )}
             {!pattern && (
                 <Notice
                     icon="sparkles"

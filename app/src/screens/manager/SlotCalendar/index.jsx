@@ -14,6 +14,7 @@ const SlotCalendar = ({ navigation, route }) => {
     const { restaurantId } = route.params;
     const calendar = useSlotCalendar(restaurantId);
     useRefreshOnReturn(calendar);
+    const open = (screen, params) => navigation.navigate(screen, { restaurantId, ...params });
 
     return (
         <Screen title={t("slots.title")}>
@@ -25,17 +26,20 @@ const SlotCalendar = ({ navigation, route }) => {
                             <Button
                                 icon="repeat"
                                 title={t(pattern ? "slots.editPattern" : "slots.setUpPattern")}
-                                onPress={() => navigation.navigate("SlotPattern", { restaurantId })}
+                                onPress={() => open("SlotPattern")}
                             />
                         }
                     >
-                        <Overview restaurant={restaurant} pattern={pattern} days={days} />
+                        <Overview
+                            restaurant={restaurant}
+                            pattern={pattern}
+                            days={days}
+                            onOpen={open}
+                        />
                         <DayGrid
                             days={days}
                             hours={restaurant.hours}
-                            onOpen={(date) =>
-                                navigation.navigate("SlotDay", { restaurantId, date })
-                            }
+                            onOpen={(date) => open("SlotDay", { date })}
                         />
                         {pattern && (
                             <PatternSummary restaurantId={restaurantId} pattern={pattern} />

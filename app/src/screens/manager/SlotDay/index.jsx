@@ -15,9 +15,9 @@ import { useSlotDay } from "../../../queries/managerSlots";
 import { useNow } from "../../../stores/clock";
 import { useUser } from "../../../stores/session";
 import AddSlotDialog from "./AddSlotDialog";
-import DayBanner from "./DayBanner";
 import DayControls from "./DayControls";
 import EditedNotice from "./EditedNotice";
+import SeatsBanner from "./SeatsBanner";
 import SlotList from "./SlotList";
 
 const SlotDay = ({ navigation, route }) => {
@@ -64,7 +64,7 @@ const SlotDay = ({ navigation, route }) => {
                             />
                         }
                     >
-                        <DayBanner day={day} />
+                        <SeatsBanner day={day} />
                         <DayControls restaurantId={restaurantId} day={day} />
                         <CutOffBookings bookings={day.affectedBookings} onOpen={openBookings} />
                         <SlotList slots={day.slots} />

@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import Card from "../../../components/atoms/Card/Card";
 import Gradient from "../../../components/atoms/Gradient/Gradient";
 import RoundButton from "../../../components/atoms/RoundButton/RoundButton";
-import Row from "../../../components/atoms/Row/Row";
 import Stack from "../../../components/atoms/Stack/Stack";
 import Text from "../../../components/atoms/Text/Text";
 import Field from "../../../components/molecules/Field/Field";
 import { useSittingWords } from "../../../utils/useSittingWords";
+import Pair from "../editing/Pair";
 import PaceFields from "./PaceFields";
 import SittingPreview from "./SittingPreview";
 import { styles } from "./styles";
@@ -44,7 +44,7 @@ const SittingCard = ({ control, index, pattern, hours, onRemove }) => {
             </Gradient>
             <Stack style={styles.fields}>
                 <WeekdaysField control={control} name={`${path}.weekdays`} />
-                <Row align="flex-start">
+                <Pair>
                     {Object.keys(SEATINGS).map((seating) => (
                         <Field
                             key={seating}
@@ -54,10 +54,9 @@ const SittingCard = ({ control, index, pattern, hours, onRemove }) => {
                             icon="time-outline"
                             inputMode="numeric"
                             selectTextOnFocus
-                            style={styles.share}
                         />
                     ))}
-                </Row>
+                </Pair>
                 <PaceFields control={control} index={index} pattern={plannable} />
                 {plannable && <SittingPreview pattern={pattern} index={index} hours={hours} />}
             </Stack>

@@ -4,8 +4,13 @@ import Choice from "../../../components/atoms/Choice/Choice";
 import Labelled from "../../../components/atoms/Labelled/Labelled";
 import Row from "../../../components/atoms/Row/Row";
 import Text from "../../../components/atoms/Text/Text";
+import { useLayout } from "../../../theme";
+import { toggled } from "../../../utils/toggled";
 import { useFormat, WEEKDAYS } from "../../../utils/useFormat";
 import { styles } from "./styles";
+
+// The narrowest screen on which seven touch targets fit in one row.
+const WEEK_WIDTH = 386;
 
 const WeekdaysField = ({ control, name }) => {
     const { t } = useTranslation();
@@ -14,8 +19,7 @@ const WeekdaysField = ({ control, name }) => {
         field: { value, onChange },
         fieldState: { error },
     } = useController({ control, name });
-    const toggle = (tapped) =>
-        onChange(WEEKDAYS.filter((day) => value.includes(day) !== (day === tapped)));
+    const size = useLayout().width < WEEK_WIDTH ? styles.quarter : styles.share;
 
     return (
         <Labelled label={t("slots.days")} error={error?.message}>
@@ -25,8 +29,8 @@ const WeekdaysField = ({ control, name }) => {
                         key={day}
                         role="checkbox"
                         chosen={value.includes(day)}
-                        onPress={() => toggle(day)}
-                        style={[styles.weekday, styles.low]}
+                        onPress={() => onChange(toggled(value, day).sort())}
+                        style={[size, styles.low]}
                     >
                         <Text variant="tag" tone={value.includes(day) ? "action" : "muted"} centred>
                             {format.weekday(day)}

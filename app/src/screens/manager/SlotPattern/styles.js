@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
     },
     fields: { padding: 14 },
     share: { flex: 1 },
-    weekday: { flexBasis: TOUCH_TARGET, flexGrow: 1, maxWidth: "19%" },
+    quarter: { width: "24%" },
     third: { flexBasis: "30%", flexGrow: 1 },
     low: { minHeight: TOUCH_TARGET },
 });

@@ -3,25 +3,23 @@ import { patternSchema } from "@soraseki/domain/schemas/slots.js";
 import { suggestPattern, suggestSitting } from "@soraseki/domain/slotSuggestion.js";
 import { useEffect } from "react";
 import { useFieldArray, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useSavePattern } from "../../../queries/managerSlots";
-import { showToast } from "../../../stores/toast";
+import { useLeaveSaved } from "../editing/useLeaveSaved";
 
 export const usePatternForm = (restaurantId, { pattern: saved, restaurant: { hours } }) => {
-    const { t } = useTranslation();
     const navigation = useNavigation();
     const saving = useSavePattern(restaurantId);
+    const leaveSaved = useLeaveSaved({
+        message: "slots.patternSaved",
+        leave: () => navigation.popTo("SlotCalendar", { restaurantId }),
+    });
 
     // The room's size is never guessed: a wrong guess would sell seats that do not exist.
     const form = useSchemaForm(patternSchema, {
         mode: "onTouched",
         defaultValues: saved ?? suggestPattern(hours, { roomSeats: "" }),
-        onSubmit: async (pattern) => {
-            await saving.mutateAsync(pattern);
-            showToast(t("slots.patternSaved"));
-            navigation.popTo("SlotCalendar", { restaurantId });
-        },
+        onSubmit: (pattern) => saving.mutateAsync(pattern).then(leaveSaved),
     });
     const { control, clearErrors } = form;
     const { fields, append, remove, replace } = useFieldArray({ control, name: "sittings" });

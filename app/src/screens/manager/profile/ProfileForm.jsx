@@ -40,7 +40,12 @@ const ProfileForm = ({ profile, button, onSaved }) => {
                 <BudgetField {...named("budgetBand")} />
             </FieldGroup>
             <FieldGroup title={t("editors.profile.contact")}>
-                <Field {...named("phone")} hint={t("editors.profile.phoneHint")} inputMode="tel" />
+                <Field
+                    {...named("phone")}
+                    hint={t("editors.profile.phoneHint")}
+                    placeholder={t("editors.profile.phoneExample")}
+                    inputMode="tel"
+                />
                 <Field {...named("address")} hint={t("editors.profile.addressHint")} />
             </FieldGroup>
             <LocationFields form={form} />

@@ -3,9 +3,9 @@ import { walkMetersSchema } from "@soraseki/domain/schemas/restaurants.js";
 import { useTranslation } from "react-i18next";
 import Input from "../../../components/atoms/Input/Input";
 import Labelled from "../../../components/atoms/Labelled/Labelled";
+import OneOf from "../../../components/molecules/OneOf/OneOf";
 import { useStationsNear } from "../../../queries/listings";
 import { useFormat } from "../../../utils/useFormat";
-import OneOf from "../../../components/molecules/OneOf/OneOf";
 import Pair from "../editing/Pair";
 
 const identityOf = ({ name, lat, lng }) => `${name} ${lat} ${lng}`;

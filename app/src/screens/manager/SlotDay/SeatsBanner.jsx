@@ -7,7 +7,7 @@ import { useIsAbroad } from "../../../utils/useIsAbroad";
 
 const sumOf = (slots, figure) => slots.reduce((sum, slot) => sum + slot[figure], 0);
 
-const DayBanner = ({ day: { closed, slots } }) => {
+const SeatsBanner = ({ day: { closed, slots } }) => {
     const { t } = useTranslation();
     const isAbroad = useIsAbroad();
     const now = useNow();
@@ -33,4 +33,4 @@ const DayBanner = ({ day: { closed, slots } }) => {
     );
 };
 
-export default DayBanner;
+export default SeatsBanner;

@@ -2,53 +2,22 @@ import { useNavigation } from "@react-navigation/native";
 import { LIMITS } from "@soraseki/domain/limits.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Button from "../../../components/atoms/Button/Button";
-import Card from "../../../components/atoms/Card/Card";
-import Row from "../../../components/atoms/Row/Row";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
-import HiddenNotice from "../../../components/molecules/HiddenNotice/HiddenNotice";
 import Page from "../../../components/molecules/Page/Page";
 import QueryView from "../../../components/molecules/QueryView/QueryView";
 import Screen from "../../../components/molecules/Screen/Screen";
 import { useListing } from "../../../queries/listings";
-import AddButton from "./AddButton";
-import DeleteDialog from "./DeleteDialog";
+import AddButton from "../editing/AddButton";
+import DeleteDialog from "../editing/DeleteDialog";
+import OfferCard from "./OfferCard";
 
-// A restaurant's courses or its coupons. `Outline` shows one, and `editor` names its screen.
-const OfferList = ({ restaurantId, collection, icon, editor, nameOf, Outline }) => {
+const OfferList = ({ kind, restaurantId, Terms }) => {
+    const { collection, icon, editor } = kind;
     const { t } = useTranslation();
     const navigation = useNavigation();
     const query = useListing(restaurantId);
     const [deleting, setDeleting] = useState(null);
     const edit = (offerId) => navigation.navigate(editor, { restaurantId, offerId });
-
-    const card = (offer) => {
-        const name = nameOf(offer);
-        return (
-            <Card key={offer.id} barred>
-                <Outline offer={offer} />
-                <HiddenNotice item={offer} />
-                <Row align="stretch">
-                    <Button
-                        kind="dangerOutline"
-                        small
-                        fill
-                        title={t("common.delete")}
-                        label={t("editors.deleteNamed", { name })}
-                        onPress={() => setDeleting({ id: offer.id, name })}
-                    />
-                    <Button
-                        kind="outline"
-                        small
-                        fill
-                        title={t("editors.edit")}
-                        label={t("editors.editNamed", { name })}
-                        onPress={() => edit(offer.id)}
-                    />
-                </Row>
-            </Card>
-        );
-    };
 
     return (
         <Screen title={t(`editors.${collection}.title`)}>
@@ -65,7 +34,17 @@ const OfferList = ({ restaurantId, collection, icon, editor, nameOf, Outline }) 
                             />
                         }
                     >
-                        {offers.map(card)}
+                        {offers.map((offer) => (
+                            <OfferCard
+                                key={offer.id}
+                                kind={kind}
+                                offer={offer}
+                                onEdit={edit}
+                                onDelete={setDeleting}
+                            >
+                                <Terms offer={offer} />
+                            </OfferCard>
+                        ))}
                         {offers.length === 0 && (
                             <EmptyState
                                 icon={icon}

@@ -3,13 +3,12 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/atoms/Button/Button";
 import Chip from "../../../components/atoms/Chip/Chip";
+import ChipGroup from "../../../components/atoms/ChipGroup/ChipGroup";
 import Labelled from "../../../components/atoms/Labelled/Labelled";
-import Row from "../../../components/atoms/Row/Row";
+import GenreChoice from "../../../components/molecules/GenreChoice/GenreChoice";
 import Sheet from "../../../components/molecules/Sheet/Sheet";
 import { toggled } from "../../../utils/toggled";
 import { useFormat } from "../../../utils/useFormat";
-import GenreChoice from "../../../components/molecules/GenreChoice/GenreChoice";
-import { styles } from "./styles";
 
 const GenresField = ({ control, name, label }) => {
     const { t } = useTranslation();
@@ -22,7 +21,7 @@ const GenresField = ({ control, name, label }) => {
     const close = () => setChoosing(false);
     return (
         <Labelled label={label} error={fieldState.error?.message}>
-            <Row wrap style={styles.chips}>
+            <ChipGroup>
                 {genres.map((genre) => (
                     <Chip
                         key={genre}
@@ -38,7 +37,7 @@ const GenresField = ({ control, name, label }) => {
                     title={t("editors.profile.chooseGenres")}
                     onPress={() => setChoosing(true)}
                 />
-            </Row>
+            </ChipGroup>
             {choosing && (
                 <Sheet
                     title={label}

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Input from "../../../components/atoms/Input/Input";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
 import PlaceRow from "../../../components/molecules/PlaceRow/PlaceRow";
 import QueryView from "../../../components/molecules/QueryView/QueryView";
+import SearchField from "../../../components/molecules/SearchField/SearchField";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import Sheet from "../../../components/molecules/Sheet/Sheet";
 import { useSearchText } from "../../../hooks/useSearchText";
@@ -19,17 +19,7 @@ const PlaceSheet = ({ onPick, onClose }) => {
     };
     return (
         <Sheet title={t("editors.location.search")} onClose={onClose}>
-            <Input
-                label={t("search.areaPlaceholder")}
-                hideLabel
-                placeholder={t("search.areaPlaceholder")}
-                icon="search"
-                value={bar.text}
-                error={bar.complaint}
-                onChangeText={bar.onChangeText}
-                autoFocus
-                autoCorrect={false}
-            />
+            <SearchField label={t("search.areaPlaceholder")} autoFocus {...bar} />
             {/* Tall whatever is found, so that the field stays put while typing. */}
             <View style={{ minHeight: useLayout().height }}>
                 <QueryView query={usePlaces(settled)}>
