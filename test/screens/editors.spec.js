@@ -208,12 +208,13 @@ test("a manager of several restaurants sees what an admin said, and deletes a dr
     const second = api.given.restaurant({ manager, name: "Annex", status: "pending" });
     api.given.restaurant({ manager, name: "Mistake", status: "draft" });
     api.given.coupon(first, { hidden: true, moderationReason: "The terms are unclear" });
+    api.app.context.supportEmail = "help@example.com";
     hideRestaurant(api, first.id, "Reported as closed");
     rejectRestaurant(api, second.id, "The address is incomplete");
 
     const page = await openApp("/manager", { as: manager });
     await expect(text(page, /Reported as closed/)).toBeVisible();
-    await expect(text(page, /then contact Soraseki's support/)).toBeVisible();
+    await expect(text(page, /then contact help@example.com/)).toBeVisible();
     await row(page, "Coupons.*1 hidden by an admin").click();
     await expect(text(page, "The terms are unclear")).toBeVisible();
     await button(page, "Back").click();

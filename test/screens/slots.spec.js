@@ -8,7 +8,7 @@ import {
     test,
     text,
 } from "../support/browser.js";
-import { holdNextRequest } from "../support/editorSteps.js";
+import { holdNextRequest, row } from "../support/editorSteps.js";
 import { dinnerPattern } from "../support/patterns.js";
 
 const seatsOnSale = async (api, restaurant, date) => {
@@ -101,7 +101,7 @@ test("a manager edits a day, closes and reopens it, and hands it back to the pat
     await button(page, "Remove slot").click();
     await button(page, "Edit the 18:00 slot").click();
     await expect(button(page, "Remove slot")).toBeDisabled();
-    await page.getByRole("button", { name: /^Seats 4 seats booked/ }).click();
+    await row(page, "Seats 4 seats booked").click();
     await field(page, "Seats").fill("3");
     await button(page, "Save").click();
     await expect(page.getByRole("alert")).toContainText("the 4 already booked");
@@ -111,7 +111,7 @@ test("a manager edits a day, closes and reopens it, and hands it back to the pat
     expect(await onSale()).toEqual([6]);
 
     await button(page, "Close this date").click();
-    await expect(text(page, "Mori · 4 people")).toBeVisible();
+    await expect(row(page, "Mori Sat 9 Jan 18:00 4 people")).toBeVisible();
     expect(await onSale()).toEqual([]);
     await expectAccessible(page);
 

@@ -37,7 +37,7 @@ export const en = {
         goesLive: {
             now: "Diners can find it as soon as you publish.",
             manager: "It goes live once your account is approved.",
-            restaurant: "It goes live once an admin has reviewed it.",
+            restaurant: "It goes live after an admin's review.",
         },
         waiting: "Waiting for an admin",
         waitingAdvice: "You can keep editing meanwhile.",
@@ -201,7 +201,7 @@ export const en = {
         edit: "Edit course",
         about: "Course",
         name: "Course name",
-        nameExample: "e.g. Eight skewers and a rice bowl",
+        nameExample: "e.g. Chef's eight skewers",
         details: "Description (optional)",
         terms: "Price and party",
         priceYen: "Price per person",
@@ -227,7 +227,7 @@ export const en = {
         dates: "When it can be used",
         validFrom: "First day",
         validTo: "Last day",
-        attachHint: "It can't just be shown at the table",
+        attachHint: "Not valid for walk-ins",
         active: "Offer it to diners",
         activeHint: "Switch off to pause it",
         standings: {

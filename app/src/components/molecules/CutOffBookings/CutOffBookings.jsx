@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { dotted, useFormat } from "../../../utils/useFormat";
+import { useFormat } from "../../../utils/useFormat";
 import { useGuestName } from "../../../utils/useGuestName";
 import Stack from "../../atoms/Stack/Stack";
 import Notice from "../Notice/Notice";
@@ -24,8 +24,8 @@ const CutOffBookings = ({ bookings, onOpen }) => {
                 {bookings.map((booking) => (
                     <SettingsRow
                         key={booking.id}
-                        title={dotted(nameOf(booking.guest), format.people(booking.partySize))}
-                        subtitle={format.slotDateTime(booking.start)}
+                        title={nameOf(booking.guest)}
+                        subtitle={`${format.slotDateTime(booking.start)}\n${format.people(booking.partySize)}`}
                         onPress={() => onOpen(booking)}
                     >
                         <StatusPill status={booking.status} />

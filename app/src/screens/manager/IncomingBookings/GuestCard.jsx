@@ -17,7 +17,7 @@ import { styles } from "./styles";
 
 const Order = ({ icon, tone, name }) => (
     <Row gap={6}>
-        <Icon name={icon} tone={tone} size={15} />
+        <Icon name={icon} tone={tone} size={16} />
         <Text numberOfLines={2} fill>
             {name}
         </Text>
@@ -51,8 +51,8 @@ const GuestCard = ({ booking, date, onOpen, onAsk }) => {
                         {format.people(partySize)}
                     </Text>
                 </Row>
-                {course && <Order icon="restaurant" tone="action" name={course.name} />}
-                {coupon && <Order icon="ticket" tone="pending" name={coupon.title} />}
+                {course && <Order icon="restaurant-outline" tone="action" name={course.name} />}
+                {coupon && <Order icon="ticket-outline" tone="pending" name={coupon.title} />}
                 <Text variant="caption">
                     {dotted(
                         !course && t("booking.seatOnly"),

@@ -42,7 +42,7 @@ const Operations = ({ listing, parts: { slots, ...page }, open }) => {
                     <SettingsRow
                         icon="people-outline"
                         title={t("incoming.title")}
-                        subtitle={t("editors.dashboard.bookingsHint")}
+                        subtitle={!waiting && t("editors.dashboard.bookingsHint")}
                         onPress={openBookings}
                     >
                         {waiting > 0 && (

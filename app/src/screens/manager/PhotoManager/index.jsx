@@ -32,7 +32,7 @@ const PhotoManager = ({ route }) => {
 
     return (
         <Screen title={t("editors.photos.title")}>
-            <QueryView query={query} loading={<LoadingCards photo />}>
+            <QueryView query={query} loading={<LoadingCards photo wide />}>
                 {() => (
                     <Page
                         ref={page}

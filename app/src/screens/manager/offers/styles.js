@@ -4,5 +4,5 @@ import { palette } from "../../../theme";
 export const styles = StyleSheet.create({
     summary: { flexDirection: "row", alignItems: "center", gap: 8, padding: 14, paddingLeft: 0 },
     foot: { paddingVertical: 2, borderTopWidth: 1, borderColor: palette.divider },
-    terms: { paddingVertical: 6 },
+    terms: { paddingVertical: 8 },
 });
