@@ -6,14 +6,14 @@ import Page from "../../../components/molecules/Page/Page";
 import Screen from "../../../components/molecules/Screen/Screen";
 import Section from "../../../components/molecules/Section/Section";
 import { useFirstPosition } from "../../../hooks/useLocate";
-import AreaChoice from "./AreaChoice";
-import BudgetChoice from "./BudgetChoice";
+import AreaChoice from "../../shared/FilterChoices/AreaChoice";
+import BudgetChoice from "../../shared/FilterChoices/BudgetChoice";
 import GenreChoice from "../../../components/molecules/GenreChoice/GenreChoice";
-import PartyChoice from "./PartyChoice";
-import ShowButton from "./ShowButton";
-import ToggleChoices from "./ToggleChoices";
+import PartyChoice from "../../shared/FilterChoices/PartyChoice";
+import ShowButton from "../../shared/FilterChoices/ShowButton";
+import ToggleChoices from "../../shared/FilterChoices/ToggleChoices";
 import { useFilterForm } from "./useFilterForm";
-import WhenChoice from "./WhenChoice";
+import WhenChoice from "../../shared/FilterChoices/WhenChoice";
 
 const SECTIONS = [
     ["search.area", AreaChoice],

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import RoundButton from "../../../components/atoms/RoundButton/RoundButton";
 import Screen from "../../../components/molecules/Screen/Screen";
 import { useFirstPosition } from "../../../hooks/useLocate";
-import ResultMap from "./ResultMap";
+import ResultMap from "../../shared/ResultMap/ResultMap";
 
 const MapSearch = ({ navigation }) => {
     const { t } = useTranslation();

@@ -5,9 +5,9 @@ import Screen from "../../../components/molecules/Screen/Screen";
 import { useFirstPosition } from "../../../hooks/useLocate";
 import { useHasMap } from "../../../services/map";
 import { isBookNow, useFilters } from "../../../stores/filters";
-import ResultMap from "../MapSearch/ResultMap";
-import FilterBar from "./FilterBar";
-import ResultList from "./ResultList";
+import ResultMap from "../../shared/ResultMap/ResultMap";
+import FilterBar from "../../shared/ResultList/FilterBar";
+import ResultList from "../../shared/ResultList/ResultList";
 
 const titleOf = (filters) => {
     if (isBookNow(filters)) return "common.bookNow";

@@ -6,7 +6,7 @@ import Chip from "../../../components/atoms/Chip/Chip";
 import Row from "../../../components/atoms/Row/Row";
 import Sheet from "../../../components/molecules/Sheet/Sheet";
 import { changeFilters, useFilters } from "../../../stores/filters";
-import ShowButton from "../Filters/ShowButton";
+import ShowButton from "../FilterChoices/ShowButton";
 import { TOGGLES, useFilterWords } from "../../../hooks/useFilterWords";
 import { styles } from "./styles";
 import { useSheetChips } from "./useSheetChips";

@@ -2,12 +2,12 @@ import { useTranslation } from "react-i18next";
 import { reachOf, usePlace } from "../../../stores/filters";
 import { dotted } from "../../../utils/useFormat";
 import { usePlaceWords } from "../../../utils/usePlaceWords";
-import AreaChoice from "../Filters/AreaChoice";
-import BudgetChoice from "../Filters/BudgetChoice";
+import AreaChoice from "../FilterChoices/AreaChoice";
+import BudgetChoice from "../FilterChoices/BudgetChoice";
 import GenreChoice from "../../../components/molecules/GenreChoice/GenreChoice";
-import PartyChoice from "../Filters/PartyChoice";
+import PartyChoice from "../FilterChoices/PartyChoice";
 import { useFilterWords } from "../../../hooks/useFilterWords";
-import WhenChoice from "../Filters/WhenChoice";
+import WhenChoice from "../FilterChoices/WhenChoice";
 
 // The chips that open a sheet: each filter's name, its value if it has one, and its control.
 export const useSheetChips = (filters) => {

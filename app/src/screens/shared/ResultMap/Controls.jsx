@@ -4,7 +4,7 @@ import Chip from "../../../components/atoms/Chip/Chip";
 import RoundButton from "../../../components/atoms/RoundButton/RoundButton";
 import { BOOK_NOW, changeFilters, isBookNow, useFilters } from "../../../stores/filters";
 import { showToast } from "../../../stores/toast";
-import HoursZoneNotice from "../Results/HoursZoneNotice";
+import HoursZoneNotice from "../ResultList/HoursZoneNotice";
 import { styles } from "./styles";
 
 const BOOK_WHENEVER = { instant: false, date: null };
