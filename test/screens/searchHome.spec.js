@@ -1,7 +1,7 @@
 import { button, expect, expectAccessible, field, tab, test, text } from "../support/browser.js";
 import { checkbox, expectListed, radio, SHINJUKU } from "../support/searchSteps.js";
 
-const SEARCH_BAR = "Restaurant, dish or station";
+const SEARCH_BAR = "Name, dish or station";
 const OSAKA = { lat: 34.7025, lng: 135.4959 };
 const SEOUL = { lat: 37.5665, lng: 126.978 };
 

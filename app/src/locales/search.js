@@ -1,5 +1,5 @@
 export const en = {
-    placeholder: "Restaurant, dish or station",
+    placeholder: "Name, dish or station",
     clearText: "Clear the text",
     clear: "Clear",
     nearMe: "Near me",
@@ -33,7 +33,7 @@ export const en = {
     spots: { here: "My location", pin: "Dropped pin" },
     station: "{{name}} Station",
     stationCredit: "Station data: 駅データ.jp",
-    pickInstead: "Pick a station or area to search around.",
+    pickInstead: "Pick a station or area.",
     settings: "Settings",
     reasons: {
         denied: "Location access isn't allowed",
@@ -150,7 +150,7 @@ export const ja = {
     spots: { here: "現在地", pin: "ピンの位置" },
     station: "{{name}}駅",
     stationCredit: "駅情報: 駅データ.jp",
-    pickInstead: "お店を探す駅やエリアを選んでください。",
+    pickInstead: "駅やエリアを選んでください。",
     settings: "設定",
     reasons: {
         denied: "位置情報の利用が許可されていません",

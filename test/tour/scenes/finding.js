@@ -44,7 +44,7 @@ export default [
                     tap("search.date"),
                     tap("common.tomorrow"),
                     tap("search.showCount_other"),
-                    tap(/^(Sakaba Hoshiai|酒場 星合)$/),
+                    tap(/^(Sumibi Torikaze|炭火 とり風)$/),
                 ],
             },
             gone: empty,

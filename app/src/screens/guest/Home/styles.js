@@ -29,7 +29,7 @@ export const styles = StyleSheet.create({
         flex: 1,
         alignItems: "center",
         gap: 4,
-        paddingHorizontal: 4,
+        paddingHorizontal: 2,
         paddingVertical: 11,
     },
     quickSpinner: { height: QUICK_ICON },
