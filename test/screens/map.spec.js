@@ -8,8 +8,8 @@ test("the toggles narrow the pins, and a pin's card leads to its times and its p
     openApp,
 }) => {
     given.slot(given.restaurant({ name: "Free Table" }), "2027-01-08 19:00");
-    given.restaurant({ name: "By Phone", onlineBooking: false, ...kmNorth(0.7) });
-    given.restaurant({ name: "Night Bar", hours: everyDay("18:00", "02:00"), ...kmNorth(-0.7) });
+    given.restaurant({ name: "By Phone", onlineBooking: false, ...kmNorth(0.25) });
+    given.restaurant({ name: "Night Bar", hours: everyDay("18:00", "02:00"), ...kmNorth(-0.25) });
     const page = await openApp("/map");
 
     await expect(button(page, "Night Bar")).toBeVisible();
@@ -56,7 +56,7 @@ test("pins follow the visible area, past a late reply and a failed call", async 
     openApp,
 }) => {
     api.given.restaurant({ name: "Start" });
-    api.given.restaurant({ name: "North", ...kmNorth(3.2) });
+    api.given.restaurant({ name: "North", ...kmNorth(1.3) });
     const page = await openApp("/map");
     await expect(button(page, "Start")).toBeVisible();
 

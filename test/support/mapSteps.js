@@ -15,7 +15,7 @@ export const expectCentred = (marker, map) =>
         expect(Math.hypot(point.x - centre.x, point.y - centre.y)).toBeLessThan(12);
     }).toPass({ timeout: 20_000 });
 
-// Drags the map down by a third of its height, about 1.2 km at first, and lets go at rest.
+// Drags the map down by a third of its height (0.45 km on the Map tab), and lets go at rest.
 export const panNorth = async (page) => {
     const { x, y, height } = await searchMap(page).boundingBox();
     await page.mouse.move(x + 8, y + 80);

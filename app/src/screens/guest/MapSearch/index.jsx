@@ -4,6 +4,9 @@ import Screen from "../../../components/molecules/Screen/Screen";
 import { useFirstPosition } from "../../../hooks/useLocate";
 import ResultMap from "../../shared/ResultMap/ResultMap";
 
+// In a city, a view of the whole radius holds only clusters.
+const STREET_ZOOM = 2.5;
+
 const MapSearch = ({ navigation }) => {
     const { t } = useTranslation();
     useFirstPosition();
@@ -16,7 +19,7 @@ const MapSearch = ({ navigation }) => {
     );
     return (
         <Screen isTab title={t("common.tabs.Map")} action={findArea}>
-            <ResultMap />
+            <ResultMap zoom={STREET_ZOOM} />
         </Screen>
     );
 };

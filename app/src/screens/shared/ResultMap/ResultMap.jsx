@@ -29,11 +29,12 @@ const ListInstead = ({ onRetry }) => {
     );
 };
 
-// The search's chips over its map, on the Map tab and on Results.
-const ResultMap = () => {
+// The search's chips over its map, on the Map tab and on Results. At a `zoom` of 1, it opens on
+// the whole radius.
+const ResultMap = ({ zoom = 1 }) => {
     const { t } = useTranslation();
     const paddingBottom = useBottomSpace();
-    const search = useResultMap();
+    const search = useResultMap(zoom);
     const markers = useMarkers(search);
     const { view, found, chosen, choose, listed, list, queryIn } = search;
 

@@ -33,7 +33,7 @@ const isCloser = (frame, view) =>
     frame.north - frame.south < 0.8 * (view.north - view.south) &&
     frame.east - frame.west < 0.8 * Math.abs(view.east - view.west);
 
-export const useResultMap = () => {
+export const useResultMap = (zoom) => {
     const filters = useFilters();
     const place = usePlace();
     const lastArea = useLastArea();
@@ -42,7 +42,7 @@ export const useResultMap = () => {
     const reach = reachOf(filters);
     const { frame, show, stayFor } = useMapFrame(
         place,
-        (reach === "anywhere" ? ALL_JAPAN_KM : reach) * 1000,
+        (reach === "anywhere" ? ALL_JAPAN_KM : reach / zoom) * 1000,
     );
     const [view, setView] = useState(null);
     const [listed, list] = useState(null);
