@@ -28,6 +28,8 @@ const PagedList = ({
                     <FlashList
                         data={items}
                         numColumns={columns}
+                        // In a plain grid, cards of different heights overlap after a resize.
+                        masonry={columns > 1}
                         keyExtractor={idOf}
                         renderItem={({ item, index }) => (
                             <View style={styles.cell}>{renderItem(item, index)}</View>

@@ -6,5 +6,5 @@ const HALF_GAP = 6;
 export const styles = StyleSheet.create({
     column: { ...wideColumn, flex: 1 },
     content: { padding: GUTTER - HALF_GAP },
-    cell: { flexGrow: 1, padding: HALF_GAP },
+    cell: { padding: HALF_GAP },
 });
