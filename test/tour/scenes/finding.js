@@ -30,7 +30,11 @@ export default [
             empty,
         },
     ),
-    scenesOf("Map", { as, path: "/map" }, { list: [tap("map.inView_other")], empty }),
+    scenesOf(
+        "Map",
+        { as, path: "/map" },
+        { list: [tap("map.inView_other")], pin: [tap(/^(Yakiniku Homura|炭火焼肉 火群)/)], empty },
+    ),
     scenesOf(
         "Restaurant",
         { as, path: "/restaurants/1" },
@@ -44,7 +48,7 @@ export default [
                     tap("search.date"),
                     tap("common.tomorrow"),
                     tap("search.showCount_other"),
-                    tap(/^(Sumibi Torikaze|炭火 とり風)$/),
+                    tap(/^(Sumibi Torikaze|炭火 とり風)/),
                 ],
             },
             gone: empty,
