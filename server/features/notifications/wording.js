@@ -36,7 +36,6 @@ export const wordNotification = (notification, language) => {
     const phrases = PHRASES[language];
     const [title, sentence] = eventOf(notification, phrases[audience]);
     const facts = joined(" · ", [
-        phrases.restaurant(notification),
         wordStart(start, language),
         phrases.party(partySize),
         audience === "manager" && phrases.guest(guestName),
@@ -46,7 +45,7 @@ export const wordNotification = (notification, language) => {
         kind === status
             ? [sentence, reason && phrases.reason(reason), points && phrases.points(points)]
             : [];
-    return { title, body: joined("\n", [facts, ...explanation]) };
+    return { title, body: joined("\n", [phrases.restaurant(notification), facts, ...explanation]) };
 };
 
 export const wordMail = (notification, language) => {

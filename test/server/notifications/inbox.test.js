@@ -13,7 +13,7 @@ test("a request reaches the manager and its answer the diner, in their language"
         [asked.kind, asked.audience, asked.day],
         ["requested", "manager", "2027-01-08"],
     );
-    assert.match(asked.body, /Sat,? 9 Jan 01:00 \(Fri night\) · 2 people · Aoi/);
+    assert.match(asked.body, /^Sat,? 9 Jan 01:00 \(Fri night\) · 2 people · Aoi/m);
 
     await manage("confirm", request);
     const headers = { "accept-language": "ja" };
