@@ -54,7 +54,7 @@ export const ja = {
     photoCount_other: "写真{{count}}枚",
     statuses: { published: "公開中", hidden: "非表示" },
     seeRestaurant: "お店のページを見る",
-    unlisted: "このお店は現在掲載されていないため、レポートも表示されません。",
+    unlisted: "お店が非掲載のため、レポートも表示されません。",
     visit: "訪問について",
     restaurant: "お店",
     restaurantNeeded: "訪問したお店を選んでください",

@@ -1,4 +1,4 @@
-import { empty, scenesOf, tap } from "./writing.js";
+import { empty, scenesOf, tap, type } from "./writing.js";
 
 const as = "admin";
 
@@ -9,6 +9,8 @@ export default [
         { as: "reporter", path: "/reports/new?restaurantId=1" },
         {
             choose: { path: "/reports/new", steps: [tap("reports.choose")] },
+            mistakes: [tap("reports.publish")],
+            discard: [type("reports.title", "炭火の香り"), tap("reports.discard")],
         },
     ),
     scenesOf(

@@ -24,7 +24,9 @@ const OwnReport = ({ report }) => {
     const header = (
         <Row align="flex-start">
             <Stack gap={0} fill>
-                <Text variant="strong">{format.name(restaurant)}</Text>
+                <Text variant="strong" numberOfLines={2}>
+                    {format.name(restaurant)}
+                </Text>
                 <Text variant="caption">
                     {t("restaurant.reports.visited", { date: format.fullDate(visitDate) })}
                 </Text>
