@@ -10,8 +10,6 @@ import * as sql from "./uploadSql.js";
 
 // A reporter's draft, kept on the phone, may hold uploads for this long.
 const UNUSED_LIFETIME = 30 * DAY;
-// Anyone can sign up as a manager and upload, so time alone is too loose a bound.
-const MOST_UNUSED = 2 * LIMITS.restaurantPhotos;
 const SWEEP_BATCH = 100;
 
 const refuseAsDamaged = () => {
@@ -23,9 +21,6 @@ export const storeUpload = async ({ db, clock, photoFolder }, user, bytes) => {
     const pixels = await countPixels(bytes).catch(refuseAsDamaged);
     if (pixels > LIMITS.photoPixels) throw tooManyPixels();
     const sizes = await renderSizes(bytes).catch(refuseAsDamaged);
-
-    const surplus = sql.deleteOldestUnused(db, { userId: user.id, kept: MOST_UNUSED - 1 });
-    for (const oldId of surplus) await erasePhoto(photoFolder, oldId);
 
     const id = randomBytes(16).toString("hex");
     try {

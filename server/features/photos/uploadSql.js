@@ -1,21 +1,14 @@
-import { all, run, value, values } from "../../db/statements.js";
+import { all, run, value } from "../../db/statements.js";
 
 export const insertUpload = run(`
     INSERT INTO uploads (id, userId, createdAt) VALUES (:id, :userId, :now)`);
 
 export const uploaderOf = value("SELECT userId FROM uploads WHERE id = ?");
 
-const IS_ATTACHED = `(
-    EXISTS (SELECT 1 FROM photos WHERE uploadId = uploads.id)
-    OR EXISTS (SELECT 1 FROM reportPhotos WHERE uploadId = uploads.id)
-)`;
-
-export const deleteOldestUnused = values(`
-    DELETE FROM uploads WHERE userId = :userId AND NOT ${IS_ATTACHED}
-    RETURNING id ORDER BY coalesce(usedAt, createdAt) DESC LIMIT -1 OFFSET :kept`);
-
 export const uploadsLastUsedBefore = all(`
-    SELECT id, ${IS_ATTACHED} AS attached
+    SELECT id,
+        EXISTS (SELECT 1 FROM photos WHERE uploadId = uploads.id)
+        OR EXISTS (SELECT 1 FROM reportPhotos WHERE uploadId = uploads.id) AS attached
     FROM uploads WHERE coalesce(usedAt, createdAt) < :before LIMIT :limit`);
 
 // An upload that was hidden needs its key for as long as no visible photo or report shows it.

@@ -98,20 +98,3 @@ test("an upload is erased once nothing has used it for 30 days", async (t) => {
     assert.deepEqual(await statuses(), [404, 404, 200, 200]);
     assert.equal(readdirSync(api.photoFolder).length, 4);
 });
-
-test("an account's 101st unused upload erases its oldest, and nothing in use or another's", async (t) => {
-    const { api, as, add } = setUp(t);
-    const others = await uploadPhoto(api, api.given.user({ role: "reporter" }));
-    const [attached, oldest] = [await add(), await uploadPhoto(api, as)];
-    const statusOf = async ({ url }) => (await api.call(`GET ${url}`)).status;
-    await api.travelTo("2027-01-08 13:00");
-    const unused = { userId: as.id, createdAt: api.clock.now() };
-    inTransaction(api.db, () => {
-        for (let id = 0; id < 98; id += 1) insert(api.db, "uploads", { ...unused, id: `u${id}` });
-    });
-
-    await uploadPhoto(api, as);
-    assert.equal(await statusOf(oldest), 200);
-    const photos = [oldest, attached, others, await uploadPhoto(api, as)];
-    assert.deepEqual(await Promise.all(photos.map(statusOf)), [404, 200, 200, 200]);
-});

@@ -1,5 +1,3 @@
-CREATE INDEX uploadsByUser ON uploads (userId, coalesce(usedAt, createdAt));
-
 -- Drawn anew whenever an admin hides a photo or a report that shows the upload.
 ALTER TABLE uploads ADD COLUMN viewKey TEXT;
 
