@@ -7,4 +7,4 @@ export const fetchForAdmin = (path, { signal, ...params }) =>
     client.get(urlOf(path), { params, signal });
 
 export const decide = ({ kind, id, decision, reason }) =>
-    client.post(urlOf([kind, id, decision]), { reason, mailReason: true });
+    client.post(urlOf([kind, id, decision]), { reason });

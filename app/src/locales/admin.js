@@ -104,8 +104,8 @@ export const en = {
         effect: "They are signed out, their upcoming bookings are cancelled, and their points and vouchers are frozen.",
         effect_manager:
             "They are signed out, their own bookings are cancelled, and their points and vouchers are frozen. Their restaurants are hidden and waiting requests declined; confirmed tables stand.",
-        reason: "Reason (optional)",
-        readBy: "This is mailed to them",
+        reason: "Note (optional)",
+        readBy: "Only admins will read this",
         done: "Suspended “{{name}}”",
     },
     restore: {
@@ -225,8 +225,8 @@ export const ja = {
         effect: "ログアウトされ、今後の予約はキャンセル、ポイントとお食事券は凍結されます。",
         effect_manager:
             "ログアウトされ、本人の予約はキャンセル、ポイントとお食事券は凍結されます。担当店舗は非表示になり、回答待ちのリクエストはお断りになります。確定済みの予約は残ります。",
-        reason: "理由（任意）",
-        readBy: "本人にメールで通知されます",
+        reason: "メモ（任意）",
+        readBy: "管理者だけに表示されます",
         done: "「{{name}}」を利用停止にしました",
     },
     restore: {

@@ -38,9 +38,10 @@ const DECISIONS = {
     coupons: hidable(sql.setHidden.coupons),
 };
 
-const toAccount =
-    (topic) =>
-    ({ id }) => ({ userId: id, topic });
+const toApplicant = ({ id }) => ({ userId: id, topic: "application" });
+
+// The reason for a suspension is a note for other admins.
+const toSuspended = ({ id }) => ({ userId: id, topic: "suspension", reason: null });
 
 const toManager = ({ id, managerId, name, nameLatin }) => ({
     userId: managerId,
@@ -49,10 +50,10 @@ const toManager = ({ id, managerId, name, nameLatin }) => ({
 });
 
 const MAILED = {
-    "users.approve": toAccount("application"),
-    "users.reject": toAccount("application"),
-    "users.suspend": toAccount("suspension"),
-    "users.restore": toAccount("suspension"),
+    "users.approve": toApplicant,
+    "users.reject": toApplicant,
+    "users.suspend": toSuspended,
+    "users.restore": toSuspended,
     "restaurants.approve": toManager,
     "restaurants.reject": toManager,
     "restaurants.hide": toManager,
@@ -60,14 +61,14 @@ const MAILED = {
 };
 
 // Gives the record as it then is. A repeat changes nothing and mails nobody, so a retry is safe.
-export const decide = (context, admin, { kind, id, decision, reason, mailReason = true }) =>
+export const decide = (context, admin, { kind, id, decision, reason }) =>
     inTransaction(context.db, () => {
         const before = RECORDS[kind](context.db, id);
         DECISIONS[kind][decision](context, before, { reason, admin });
         const after = RECORDS[kind](context.db, id);
         const event = `${kind}.${decision}`;
         if (event in MAILED && !isDeepStrictEqual(before, after)) {
-            mailDecision(context, { event, ...MAILED[event](after), reason: mailReason && reason });
+            mailDecision(context, { event, reason, ...MAILED[event](after) });
         }
         return after;
     });

@@ -1,6 +1,6 @@
+import { DECISION_SCHEMAS } from "@soraseki/domain/schemas/admin.js";
 import { idParams } from "../../http/wire.js";
 import { decide } from "./actions.js";
-import { DECISION_BODIES } from "./requests.js";
 import { RECORD_RESPONSES } from "./responses.js";
 
 const hiding = (thing) => ({
@@ -34,10 +34,10 @@ export default async (app) => {
                 summary,
                 access: "admin",
                 params: idParams,
-                ...(decision in DECISION_BODIES && { body: DECISION_BODIES[decision] }),
+                ...(decision in DECISION_SCHEMAS && { body: DECISION_SCHEMAS[decision] }),
                 returns: RECORD_RESPONSES[kind],
                 handle: ({ user, params: { id }, body }) =>
-                    decide(app.context, user, { ...body, kind, id, decision }),
+                    decide(app.context, user, { kind, id, decision, reason: body?.reason }),
             });
         }
     }

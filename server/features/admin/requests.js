@@ -1,5 +1,4 @@
 import { LIMITS } from "@soraseki/domain/limits.js";
-import { DECISION_SCHEMAS } from "@soraseki/domain/schemas/admin.js";
 import { line, optional, recordId } from "@soraseki/domain/schemas/fields.js";
 import { z } from "zod";
 import { pageQuery } from "../../http/paging.js";
@@ -20,9 +19,3 @@ export const FIND_QUERIES = {
 };
 
 export const queueQuery = pageQuery({ keyLength: 3 }).extend({ kind: optional(queueKind) });
-
-export const DECISION_BODIES = {
-    ...DECISION_SCHEMAS,
-    // Version 1.0.0 of the app promises that only admins read this reason.
-    suspend: DECISION_SCHEMAS.suspend.extend({ mailReason: z.boolean().default(false) }),
-};

@@ -34,17 +34,15 @@ test("each decision is mailed once, in its reader's language, with its reason as
     }
 });
 
-test("a suspension's reason is mailed only if asked, and undone news is not sent", async (t) => {
+test("a suspension's note is not mailed, and undone news is not sent", async (t) => {
     const office = startOffice(t);
-    const { given, decide, ok, admin } = office;
+    const { given, decide } = office;
     const diner = given.user();
     await decide("users", diner, "suspend", "A private note.");
     assert.doesNotMatch((await delivered(office))[0].text, /private note/);
 
     await decide("users", diner, "restore");
-    const body = { reason: "Never comes.", mailReason: true };
-    await ok(`POST /admin/users/${diner.id}/suspend`, { as: admin, body });
+    await decide("users", diner, "suspend");
     const sent = await delivered(office);
     assert.deepEqual(each(sent, "subject"), ["[Soraseki] Your account was suspended"]);
-    assert.match(sent[0].text, /Never comes/);
 });
