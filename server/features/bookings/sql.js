@@ -85,6 +85,6 @@ export const creditVisit = credit("b.id = :id");
 
 export const creditVisitsOfUser = credit("b.userId = :id");
 
-export const eraseWordsOfUser = run(
-    "UPDATE bookings SET note = '', reason = NULL WHERE userId = ?",
-);
+export const eraseWordsOfUser = run(`
+    UPDATE bookings SET note = '', reason = NULL
+    WHERE userId = ? AND (note <> '' OR reason NOT NULL)`);

@@ -4,19 +4,15 @@ import { uploadIdIn } from "../../services/photoUrls.js";
 import { inTransactionOnce } from "../idempotency/actions.js";
 import { checkOwnUpload } from "../photos/uploadActions.js";
 import { privateUrls } from "../photos/viewActions.js";
+import { withPhotos } from "../restaurants/actions.js";
 import { findRestaurant } from "../restaurants/sql.js";
 import { restaurantGone } from "./refusals.js";
 import * as sql from "./sql.js";
 
-const inFull = (db, report) => {
-    const photos = JSON.parse(report.uploadIds).map((uploadId) => privateUrls(db, uploadId));
-    return {
-        ...report,
-        photos,
-        photoUrls: photos.map(({ url }) => url),
-        restaurant: findRestaurant(db, report.restaurantId),
-    };
-};
+const inFull = (db, report) => ({
+    ...withPhotos(report, (uploadId) => privateUrls(db, uploadId)),
+    restaurant: findRestaurant(db, report.restaurantId),
+});
 
 export const fullReport = (db, id) => inFull(db, found(sql.findReport(db, id)));
 

@@ -35,13 +35,17 @@ export const scheduleOf = (db, id, now) => ({
 
 export const couponsOf = (db, id, now) => sql.unexpiredCouponsOf(db, { id, today: japanDate(now) });
 
-export const withPhotos = (report) => {
-    const photos = JSON.parse(report.uploadIds).map(photoUrls);
+export const withPhotos = (report, urlsOf) => {
+    const photos = JSON.parse(report.uploadIds).map(urlsOf);
     return { ...report, photos, photoUrls: photos.map(({ url }) => url) };
 };
 
 export const reportsOf = (db, id, paging = { limit: REPORTS_ON_PAGE }) =>
-    newestFirst(paging, (window) => sql.publishedReportsOf(db, { id, ...window }).map(withPhotos));
+    newestFirst(paging, (window) =>
+        sql
+            .publishedReportsOf(db, { id, ...window })
+            .map((report) => withPhotos(report, photoUrls)),
+    );
 
 export const detailsOf = (db, id, now) => ({
     ...scheduleOf(db, id, now),

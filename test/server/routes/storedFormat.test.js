@@ -1,9 +1,11 @@
 import assert from "node:assert/strict";
-import { readdirSync, readFileSync } from "node:fs";
+import { cpSync, readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
+import Database from "better-sqlite3";
 import sharp from "sharp";
 import { startApi } from "../../support/api.js";
+import { temporaryFolder } from "../../support/programs.js";
 
 const FIXTURES = join(import.meta.dirname, "../../fixtures");
 const releases = readdirSync(FIXTURES).filter((name) => name.startsWith("data-"));
@@ -59,3 +61,30 @@ for (const release of releases) {
         assert.deepEqual(schemaOf(startApi(t, { copyOf })), schemaOf(startApi(t)));
     });
 }
+
+test("mail that 1.0.0 had queued is sent, and photos that it had hidden stop being served", async (t) => {
+    const copyOf = temporaryFolder(t);
+    cpSync(join(FIXTURES, "data-1.0.0"), copyOf, { recursive: true });
+    const old = new Database(join(copyOf, "soraseki.db"));
+    const uploadIds = old.prepare("SELECT id FROM uploads").pluck().all();
+    old.exec(`
+        UPDATE photos SET hidden = 1;
+        UPDATE reports SET status = 'hidden';
+        DELETE FROM outbox;
+        INSERT INTO outbox (notificationId, channel, dueAt)
+        SELECT max(id), 'mail', 0 FROM notifications WHERE audience = 'diner'`);
+    old.close();
+
+    const now = "2027-01-10 12:00";
+    const { call, travelTo, mail } = startApi(t, { copyOf, now });
+    await travelTo(now);
+    assert.deepEqual(
+        mail.sent.map(({ to }) => to),
+        ["aoi@example.com"],
+    );
+    const replies = await Promise.all(uploadIds.map((id) => call(`GET /photos/${id}.jpg`)));
+    assert.deepEqual(
+        replies.map(({ status }) => status),
+        [404, 404],
+    );
+});
