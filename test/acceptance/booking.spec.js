@@ -91,7 +91,11 @@ test("acceptance 6: a request waits until the manager confirms, and then a push 
     const diner = await withMovableClock(
         await openApp(bookingPath(slot), { as: api.given.user() }),
     );
-    await reviewAndSend(diner, "Send request");
+    await button(diner, "Review booking").click();
+    await expect(review(diner)).toContainText("an answer by Fri 8 Jan 19:00");
+    await expect(review(diner)).toContainText("Withdraw at any time while you wait");
+    await expect(review(diner)).not.toContainText("17:00");
+    await button(diner, "Send request").click();
     await button(diner, "My bookings").click();
     await expect(text(diner, "Requested")).toBeVisible();
 

@@ -21,6 +21,7 @@ test("days, times, courses and coupons that do not fit say why, and nothing chos
 
     await button(page, "Increase Party size").click();
     await expect(choice(page, "19:00, 2 seats")).toBeDisabled();
+    await expect(choice(page, "Fri 8 Jan, Up to 2")).toHaveText("8Up to 2");
     await expect(button(page, "Try Sat 20 Feb")).toBeVisible();
     await expectAccessible(page);
     await button(page, "More dates").click();

@@ -54,11 +54,14 @@ test("a must-mention coupon passes only while its booking stands, offline too", 
     openApp,
 }) => {
     const [diner, restaurant] = [api.given.user(), api.given.restaurant()];
-    const coupon = api.given.coupon(restaurant, { mustMentionAtBooking: true });
+    const coupon = api.given.coupon(restaurant, {
+        mustMentionAtBooking: true,
+        conditions: "Not with other offers.\n".repeat(40),
+    });
     api.given.slot(restaurant, "2027-01-08 18:00");
     const path = `/coupon?restaurantId=${restaurant.id}&couponId=${coupon.id}`;
     const page = await openApp(path, { as: diner });
-    await expect(text(page, "Attach when booking")).toBeVisible();
+    await expect(text(page, "Attach when booking")).toBeInViewport();
     await expect(text(page, SHOW)).toBeHidden();
     await button(page, "Book with this coupon").click();
     await expect(text(page, "Coupon attached")).toBeVisible();

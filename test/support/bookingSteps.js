@@ -28,9 +28,9 @@ export const withMovableClock = async (page) => {
 };
 
 // Lets the app's own polling run, without the wait, until something shows.
-export const pollUntil = (locator) =>
+export const pollUntil = (locator, interval = POLL) =>
     expect(async () => {
-        await locator.page().clock.fastForward(POLL);
+        await locator.page().clock.fastForward(interval);
         await expect(locator).toBeVisible({ timeout: 3000 });
     }).toPass();
 

@@ -1,9 +1,9 @@
 import { MINUTE } from "@soraseki/domain/time.js";
-import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import * as api from "../api/session";
 import { i18n } from "../locales";
-import { beginSession, endSession, updateAccount, useSession } from "../stores/session";
+import { updateAccount, useSession } from "../stores/session";
 import { showToast } from "../stores/toast";
 import { queryClient } from "./queryClient";
 
@@ -59,22 +59,3 @@ export const useProfile = () => {
         },
     });
 };
-
-const meta = { refreshes: [] };
-
-export const useSignIn = () =>
-    useMutation({ mutationFn: api.signIn, onSuccess: beginSession, meta });
-
-export const useSignUp = () =>
-    useMutation({ mutationFn: api.signUp, onSuccess: beginSession, meta });
-
-// The phone forgets the session even when the server cannot be told.
-export const useSignOut = () =>
-    useMutation({ mutationFn: api.signOut, onSettled: endSession, meta });
-
-export const useEditProfile = () =>
-    useMutation({
-        mutationFn: api.editProfile,
-        onSuccess: updateAccount,
-        meta: { refreshes: [PROFILE] },
-    });

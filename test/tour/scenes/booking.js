@@ -1,3 +1,4 @@
+import { withRequest } from "./staging.js";
 import { empty, scenesOf, tap } from "./writing.js";
 
 const as = "diner";
@@ -15,11 +16,24 @@ export default [
             coupons: [tap("booking.addCoupon")],
             chosen: [chooseTime],
             review: [chooseTime, tap("booking.review")],
+            note: [tap("booking.addNote")],
+            taken: [
+                chooseTime,
+                tap("booking.review"),
+                ...withRequest("/bookings", { partySize: 50 }, tap("booking.instant.send")),
+            ],
+            tooFewSeats: { path: "/restaurants/1/book?date=2027-01-09&party=12" },
+            bookedHere: { path: "/restaurants/1/book?date=2027-01-11" },
+            startsSoon: {
+                path: "/restaurants/1/book?date=2027-01-08",
+                steps: [tap(/^18:00$/), tap("booking.review")],
+            },
             request: {
                 path: "/restaurants/8/book?date=2027-01-09&couponId=7",
                 steps: [tap(/^19:00$/), tap("booking.review")],
             },
             phoneOnly: { path: "/restaurants/13/book" },
+            hidden: { path: "/restaurants/32/book", loads: false },
         },
     ),
     scenesOf(
@@ -37,6 +51,7 @@ export default [
         { as, path: `/bookings/${CONFIRMED}` },
         {
             cancel: [tap("booking.cancel.action")],
+            withdraw: { path: `/bookings/${REQUESTED}`, steps: [tap("booking.withdraw.action")] },
             declined: { path: `/bookings/${DECLINED}` },
             completed: { path: `/bookings/${COMPLETED}` },
         },
@@ -44,7 +59,11 @@ export default [
     scenesOf(
         "Coupon",
         { as, path: `/coupon?bookingId=${CONFIRMED}` },
-        { offered: { as: undefined, path: "/coupon?restaurantId=1&couponId=1" } },
+        {
+            offered: { as: undefined, path: "/coupon?restaurantId=1&couponId=1" },
+            waiting: { path: `/coupon?bookingId=${REQUESTED}` },
+            withdrawn: { path: "/coupon?restaurantId=1&couponId=0", loads: false },
+        },
     ),
     scenesOf("Inbox", { as, path: "/notifications" }, { empty }),
 ].flat();

@@ -3,7 +3,6 @@ import DeleteAccount from "../../screens/diner/DeleteAccount";
 import Points from "../../screens/diner/Points";
 import Profile from "../../screens/diner/Profile";
 import Account from "../../screens/guest/Account";
-import RedeemVoucher from "../../screens/manager/RedeemVoucher";
 
 export default {
     Account: { screen: Account, path: "account" },
@@ -11,9 +10,4 @@ export default {
     ChangePassword: { screen: ChangePassword, path: "account/password", access: "signedIn" },
     DeleteAccount: { screen: DeleteAccount, path: "account/delete", access: "signedIn" },
     Points: { screen: Points, path: "points", access: "signedIn" },
-    RedeemVoucher: {
-        screen: RedeemVoucher,
-        path: "manager/restaurants/:restaurantId/redeem",
-        access: "manager",
-    },
 };

@@ -3,7 +3,6 @@ import BookingDetail from "../../screens/diner/BookingDetail";
 import Confirmation from "../../screens/diner/Confirmation";
 import Inbox from "../../screens/diner/Inbox";
 import MyBookings from "../../screens/diner/MyBookings";
-import IncomingBookings from "../../screens/manager/IncomingBookings";
 
 export default {
     // Open to guests, who sign in on the way to the review.
@@ -12,9 +11,4 @@ export default {
     BookingDetail: { screen: BookingDetail, path: "bookings/:bookingId", access: "signedIn" },
     Confirmation: { screen: Confirmation, path: "bookings/:bookingId/sent", access: "signedIn" },
     Inbox: { screen: Inbox, path: "notifications", access: "signedIn" },
-    IncomingBookings: {
-        screen: IncomingBookings,
-        path: "manager/restaurants/:restaurantId/bookings",
-        access: "manager",
-    },
 };

@@ -7,7 +7,7 @@ import SettingsRow from "../SettingsRow/SettingsRow";
 const EARNS_NOTHING = ["declined", "cancelled", "noShow"];
 
 // What is booked, or about to be. `children` are further rows.
-const BookingFacts = ({ booking, title, forStaff, children }) => {
+const BookingFacts = ({ booking, title, forStaff, withoutTime, children }) => {
     const { start, partySize, course, coupon, note, status, pointsToEarn } = booking;
     const { t } = useTranslation();
     const format = useFormat();
@@ -15,7 +15,9 @@ const BookingFacts = ({ booking, title, forStaff, children }) => {
     const party = format.people(partySize);
     return (
         <SectionCard title={title}>
-            <SettingsRow icon="calendar-outline" title={visitTime(start)} subtitle={party} />
+            {!withoutTime && (
+                <SettingsRow icon="calendar-outline" title={visitTime(start)} subtitle={party} />
+            )}
             {course ? (
                 <SettingsRow
                     icon="restaurant-outline"

@@ -19,7 +19,7 @@ const BookingStanding = ({ booking, now }) => {
             />
         );
     }
-    if (isUpcoming(booking, now)) return <CancelTerms start={start} now={now} isConfirmed />;
+    if (isUpcoming(booking, now)) return <CancelTerms start={start} now={now} stage="confirmed" />;
     const isSetback = !["confirmed", "completed"].includes(status) && endedBy !== "diner";
     return (
         <Notice

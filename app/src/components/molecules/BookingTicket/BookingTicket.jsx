@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useFormat } from "../../../utils/useFormat";
+import { dotted, useFormat } from "../../../utils/useFormat";
+import { useVisitTime } from "../../../utils/useVisitTime";
 import Card from "../../atoms/Card/Card";
 import Photo from "../../atoms/Photo/Photo";
 import Row from "../../atoms/Row/Row";
@@ -9,26 +10,30 @@ import StatusPill from "../StatusPill/StatusPill";
 import { styles } from "./styles";
 
 // What a diner shows or reads out at the door.
-const BookingTicket = ({ booking: { restaurant, reference, status } }) => {
+const BookingTicket = ({ booking: { restaurant, reference, status, start, partySize } }) => {
     const { t } = useTranslation();
     const format = useFormat();
+    const visitTime = useVisitTime();
     const otherName = format.otherName(restaurant);
     return (
         <Card flush>
             <Photo path={restaurant.cover?.cardUrl} style={styles.photo} />
-            <Row style={styles.names}>
-                <Stack gap={0} fill>
-                    <Text variant="header" numberOfLines={3}>
-                        {format.name(restaurant)}
-                    </Text>
-                    {otherName && (
-                        <Text variant="caption" numberOfLines={2}>
-                            {otherName}
-                        </Text>
-                    )}
-                </Stack>
+            <Stack style={styles.status}>
                 <StatusPill status={status} />
-            </Row>
+            </Stack>
+            <Stack gap={0} style={styles.names}>
+                <Text variant="header" numberOfLines={2}>
+                    {format.name(restaurant)}
+                </Text>
+                {otherName && (
+                    <Text variant="caption" numberOfLines={1}>
+                        {otherName}
+                    </Text>
+                )}
+                <Text variant="header" tone="body" style={styles.when}>
+                    {dotted(visitTime(start), format.people(partySize))}
+                </Text>
+            </Stack>
             <Row spread wrap style={styles.stub}>
                 <Text variant="label">{t("booking.reference")}</Text>
                 <Text variant="headline" tone="action" selectable style={styles.reference}>

@@ -1,28 +1,26 @@
-import { whyNotAllowed } from "@soraseki/domain/bookingStatus.js";
 import { CANCEL_HOURS, cancelDeadline } from "@soraseki/domain/bookingTerms.js";
 import { useTranslation } from "react-i18next";
 import { useVisitTime } from "../../../utils/useVisitTime";
 import Notice from "../Notice/Notice";
 
-// Until when a table at `start` can be cancelled, once it is confirmed.
-const CancelTerms = ({ start, now, isConfirmed }) => {
+// Until when a table at `start` can be cancelled. `stage` is "confirmed" or, for a booking that is
+// not yet sent, "instant" or "request".
+const CancelTerms = ({ start, now, stage }) => {
     const { t } = useTranslation();
     const visitTime = useVisitTime();
-    return whyNotAllowed("dinerCancel", { status: "confirmed", start }, now) ? (
+    const deadline = cancelDeadline(start);
+    const terms = { context: stage, hours: CANCEL_HOURS, time: visitTime(deadline) };
+    return now > deadline ? (
         <Notice
             tone="pending"
-            title={t(isConfirmed ? "booking.cancelClosed" : "booking.startsSoon", {
-                hours: CANCEL_HOURS,
-            })}
-            message={t(isConfirmed ? "booking.cancelClosedMessage" : "booking.startsSoonMessage", {
-                hours: CANCEL_HOURS,
-            })}
+            title={t("booking.cancelClosed", terms)}
+            message={t("booking.cancelClosedMessage", terms)}
         />
     ) : (
         <Notice
             tone="success"
             title={t("booking.freeCancellation")}
-            message={t("booking.cancelUntil", { time: visitTime(cancelDeadline(start)) })}
+            message={t("booking.cancelUntil", terms)}
         />
     );
 };

@@ -7,7 +7,7 @@ import Page from "../../../components/molecules/Page/Page";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
 import { useFormat } from "../../../utils/useFormat";
-import { WORK } from "../../guest/Account/RoleWork";
+import { ROLE_ICONS } from "../../../theme/roleIcons";
 import AccountSummary from "../moderating/AccountSummary";
 import ApplicantDecisions from "../moderating/ApplicantDecisions";
 
@@ -50,7 +50,7 @@ const Profile = ({ user, onRefresh }) => {
                 />
                 {ROLES_BY_APPROVAL.includes(role) && (
                     <SettingsRow
-                        icon={WORK[role].icon}
+                        icon={ROLE_ICONS[role]}
                         title={t(`admin.views.${role}`)}
                         onPress={() => navigation.push("AdminContent", { view: role, userId })}
                     />

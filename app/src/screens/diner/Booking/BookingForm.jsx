@@ -14,7 +14,7 @@ import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useSignInFirst } from "../../../hooks/useSignInFirst";
 import { useBook } from "../../../queries/bookings";
 import BookedHere from "./BookedHere";
-import CouponRow from "./CouponRow";
+import CouponChoice from "./CouponChoice";
 import DateStrip from "./DateStrip";
 import DraftSummary from "./DraftSummary";
 import Menu from "./Menu";
@@ -86,7 +86,7 @@ const BookingForm = ({ restaurant, preset }) => {
             />
             <SectionCard>
                 {restaurant.coupons.length > 0 && (
-                    <CouponRow
+                    <CouponChoice
                         coupons={restaurant.coupons}
                         attached={draft.coupon}
                         visit={visit}

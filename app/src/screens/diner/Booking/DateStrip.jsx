@@ -37,8 +37,12 @@ const DateStrip = ({ days, date, onChoose }) => {
             list.current.scrollToOffset({ offset: chosenAt - stride, animated: false });
     }, [chosenAt, isLaidOut, listWidth, stride]);
 
+    const roomOn = ({ status, largestParty }) =>
+        status === "full" && largestParty > 0
+            ? t("booking.upTo", { seats: largestParty })
+            : t(`booking.days.${status}`);
     const choiceOf = (day) => ({
-        label: `${format.date(day.date)}, ${t(`booking.days.${day.status}`)}`,
+        label: `${format.date(day.date)}, ${roomOn(day)}`,
         title: Number(day.date.slice(8)),
         chosen: day.date === date,
         disabled: day.status !== "open" && day.date !== date,
@@ -48,9 +52,7 @@ const DateStrip = ({ days, date, onChoose }) => {
         },
     });
     const captionOf = (day) => {
-        if (day.status === "full" && day.largestParty > 0)
-            return t("booking.upTo", { seats: day.largestParty });
-        if (day.status !== "open") return t(`booking.days.${day.status}`);
+        if (day.status !== "open") return roomOn(day);
         return day === days[0] ? t("common.today") : format.weekday(weekdayOf(day.date));
     };
 

@@ -1,14 +1,14 @@
 import { answerDeadline, cancelDeadline, startsClash } from "@soraseki/domain/bookingTerms.js";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { KeyboardEvents } from "react-native-keyboard-controller";
 import Button from "../../../components/atoms/Button/Button";
 import DoubleTapGuard from "../../../components/atoms/DoubleTapGuard/DoubleTapGuard";
-import { KeyboardEvents } from "react-native-keyboard-controller";
 import BookingFacts from "../../../components/molecules/BookingFacts/BookingFacts";
 import CancelTerms from "../../../components/molecules/CancelTerms/CancelTerms";
 import ErrorNotice from "../../../components/molecules/ErrorNotice/ErrorNotice";
-import PhoneField from "../../../components/molecules/PhoneField/PhoneField";
 import Notice from "../../../components/molecules/Notice/Notice";
+import PhoneField from "../../../components/molecules/PhoneField/PhoneField";
 import Sheet from "../../../components/molecules/Sheet/Sheet";
 import { useNow } from "../../../stores/clock";
 import { dotted, useFormat } from "../../../utils/useFormat";
@@ -43,9 +43,10 @@ const Review = ({ restaurant, draft, slotsQuery, book, onMove, onClose }) => {
         (held) => startsClash(held.start, draft.start) && !mayBeThisOne(held),
     );
 
+    const stage = restaurant.instantBooking ? "instant" : "request";
     // Warnings go above the details, where they cannot be scrolled past unseen.
     const startsSoon = now > cancelDeadline(draft.start);
-    const cancelTerms = <CancelTerms start={draft.start} now={now} />;
+    const cancelTerms = <CancelTerms start={draft.start} now={now} stage={stage} />;
 
     const footer = (
         <>
@@ -54,13 +55,7 @@ const Review = ({ restaurant, draft, slotsQuery, book, onMove, onClose }) => {
                 <OtherTimes query={slotsQuery} draft={draft} onChoose={onMove} onClose={onClose} />
             ) : (
                 <DoubleTapGuard>
-                    <Button
-                        title={t(
-                            restaurant.instantBooking ? "booking.confirm" : "booking.sendRequest",
-                        )}
-                        busy={busy}
-                        onPress={submit}
-                    />
+                    <Button title={t(`booking.${stage}.send`)} busy={busy} onPress={submit} />
                 </DoubleTapGuard>
             )}
         </>
@@ -87,21 +82,13 @@ const Review = ({ restaurant, draft, slotsQuery, book, onMove, onClose }) => {
             ))}
             {startsSoon && cancelTerms}
             <BookingFacts title={format.name(restaurant)} booking={draft} />
-            {restaurant.instantBooking ? (
-                <Notice
-                    icon="flash"
-                    title={t("booking.instant")}
-                    message={t("booking.instantMessage")}
-                />
-            ) : (
-                <Notice
-                    icon="hourglass-outline"
-                    title={t("booking.request")}
-                    message={t("booking.requestMessage", {
-                        time: visitTime(answerDeadline(draft.start, now)),
-                    })}
-                />
-            )}
+            <Notice
+                icon={restaurant.instantBooking ? "flash" : "hourglass-outline"}
+                title={t(`booking.${stage}.title`)}
+                message={t(`booking.${stage}.message`, {
+                    time: visitTime(answerDeadline(draft.start, now)),
+                })}
+            />
             {!startsSoon && cancelTerms}
             {asksForPhone && <PhoneField control={control} hint={t("booking.phoneHint")} />}
         </Sheet>

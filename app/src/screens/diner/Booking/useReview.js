@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { profileSchema } from "@soraseki/domain/schemas/accounts.js";
 import * as Haptics from "expo-haptics";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
-import { useEditProfile } from "../../../queries/session";
+import { useEditProfile } from "../../../queries/account";
 import { useUser } from "../../../stores/session";
 
 const phoneSchema = profileSchema.pick({ phone: true });

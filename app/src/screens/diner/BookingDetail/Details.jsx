@@ -2,10 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { bookingAt, isUpcoming } from "@soraseki/domain/bookingStatus.js";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/atoms/Button/Button";
-import BookingFacts from "../../../components/molecules/BookingFacts/BookingFacts";
-import BookingLinks from "../../../components/molecules/BookingLinks/BookingLinks";
-import BookingStanding from "../../../components/molecules/BookingStanding/BookingStanding";
-import BookingTicket from "../../../components/molecules/BookingTicket/BookingTicket";
+import BookingOverview from "../../../components/molecules/BookingOverview/BookingOverview";
 import ConfirmDialog from "../../../components/molecules/ConfirmDialog/ConfirmDialog";
 import Page from "../../../components/molecules/Page/Page";
 import { useCall } from "../../../hooks/useCall";
@@ -34,10 +31,7 @@ const Details = ({ stored }) => {
                 isUpcoming(booking, now) ? <Button {...wayOut} title={wayOut.label} /> : bookAgain
             }
         >
-            <BookingTicket booking={booking} />
-            <BookingStanding booking={booking} now={now} />
-            <BookingFacts booking={booking} />
-            <BookingLinks booking={booking} now={now} onCall={call} />
+            <BookingOverview booking={booking} now={now} onCall={call} />
             {dialog && <ConfirmDialog {...dialog} />}
         </Page>
     );

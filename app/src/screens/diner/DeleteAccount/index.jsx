@@ -35,7 +35,10 @@ const DeleteAccount = ({ navigation }) => {
                         <Notice tone="pending" title={t("account.deletion.warning")} />
                         <Consequences {...consequences} />
                         <FieldGroup>
-                            <PasswordField control={form.control} />
+                            <PasswordField
+                                control={form.control}
+                                hint={t("account.deletion.passwordHint")}
+                            />
                         </FieldGroup>
                     </FormPage>
                 )}

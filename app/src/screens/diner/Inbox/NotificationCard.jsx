@@ -27,16 +27,16 @@ const NotificationCard = ({ notification: { kind, title, body, read, createdAt }
                     {...(STATUS_LOOKS[kind] ?? REMINDER_LOOK)}
                 />
                 <Stack gap={2} fill>
-                    <Row align="flex-start">
-                        <Text variant="strong" tone={read ? "body" : "title"} fill>
-                            {title}
+                    <Text variant="strong" tone={read ? "body" : "title"}>
+                        {title}
+                    </Text>
+                    <Text tone={read ? "muted" : "body"}>{body}</Text>
+                    <Row spread>
+                        <Text variant="caption">
+                            {day} {format.time(createdAt)}
                         </Text>
                         {!read && <Tag title={t("notifications.unread")} />}
                     </Row>
-                    <Text tone={read ? "muted" : "body"}>{body}</Text>
-                    <Text variant="caption">
-                        {day} {format.time(createdAt)}
-                    </Text>
                 </Stack>
             </Row>
         </Card>

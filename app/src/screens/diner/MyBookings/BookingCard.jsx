@@ -11,11 +11,15 @@ import Touchable from "../../../components/atoms/Touchable/Touchable";
 import StatusPill from "../../../components/molecules/StatusPill/StatusPill";
 import { useIsTooLateToCancel } from "../../../hooks/useWayOut";
 import { useNow } from "../../../stores/clock";
+import { useLayout } from "../../../theme";
 import { dotted, useFormat } from "../../../utils/useFormat";
 import { useVisitTime } from "../../../utils/useVisitTime";
 import { styles } from "./styles";
 
-// Only an upcoming booking has a way out, and with it a row of buttons.
+// Below this width, three buttons fit one row only without their icons.
+const ROOMY = 375;
+
+// Only an upcoming booking has a way out, and with it a reference and a row of buttons.
 const BookingCard = ({ booking, wayOutOf }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
@@ -25,22 +29,26 @@ const BookingCard = ({ booking, wayOutOf }) => {
     const status = useNow((now) => bookingAt(booking, now).status);
     const isTooLate = useIsTooLateToCancel(booking);
     const wayOut = useNow((now) => isUpcoming(booking, now)) && wayOutOf(booking, isTooLate);
+    const isRoomy = useLayout().width >= ROOMY;
     const small = { kind: "outline", small: true, style: styles.button };
     return (
         <Card>
             <Touchable onPress={() => navigation.navigate("BookingDetail", { bookingId })}>
                 <Row gap={12} align="stretch">
-                    <Photo path={restaurant.cover?.cardUrl} style={styles.photo} />
+                    <Photo
+                        path={restaurant.cover?.cardUrl}
+                        style={[styles.photo, !isRoomy && styles.smallPhoto]}
+                    />
                     <Stack gap={1} fill>
                         <Row spread wrap gap={2}>
                             <StatusPill status={status} />
-                            <Text variant="caption">{booking.reference}</Text>
+                            {wayOut && <Text variant="caption">{booking.reference}</Text>}
                         </Row>
                         <Text variant="title" numberOfLines={2}>
                             {format.name(restaurant)}
                         </Text>
                         <Text variant="strong">{visitTime(booking.start)}</Text>
-                        <Text variant="caption" numberOfLines={2}>
+                        <Text variant="caption" numberOfLines={1}>
                             {dotted(
                                 format.people(booking.partySize),
                                 course?.name ?? t("booking.seatOnly"),
@@ -54,14 +62,14 @@ const BookingCard = ({ booking, wayOutOf }) => {
                     {coupon && (
                         <Button
                             {...small}
-                            icon="ticket-outline"
+                            icon={isRoomy && "ticket-outline"}
                             title={t("common.coupon")}
                             onPress={() => navigation.navigate("Coupon", { bookingId })}
                         />
                     )}
                     <Button
                         {...small}
-                        icon="map-outline"
+                        icon={isRoomy && "map-outline"}
                         title={t("booking.map")}
                         onPress={() => navigation.navigate("Access", { restaurantId, bookingId })}
                     />

@@ -40,12 +40,18 @@ const Points = ({ navigation, route }) => {
               }
             : {
                   query: history,
+                  numColumns: 1,
                   renderItem: (entry) => <PointEntryCard entry={entry} />,
                   empty: (
                       <EmptyState
                           icon="sparkles-outline"
                           title={t("points.noHistory")}
                           message={t("points.noHistoryNote", { points: pointsFor(1) })}
+                          action={{
+                              kind: "outline",
+                              title: t("booking.findTable"),
+                              onPress: () => navigation.popTo("Tabs", { screen: "Home" }),
+                          }}
                       />
                   ),
               };
@@ -61,9 +67,11 @@ const Points = ({ navigation, route }) => {
                 onChange={show}
             />
             <PagedList key={shown} header={<PointsBanner balance={balance} />} {...list} />
-            <Footer>
-                <ConvertButton balance={balance} onConverted={() => show("vouchers")} />
-            </Footer>
+            {history.data && (
+                <Footer>
+                    <ConvertButton balance={balance} onConverted={() => show("vouchers")} />
+                </Footer>
+            )}
         </Screen>
     );
 };

@@ -1,13 +1,13 @@
 import { formatPhone } from "@soraseki/domain/phone.js";
 import { profileSchema } from "@soraseki/domain/schemas/accounts.js";
 import { useTranslation } from "react-i18next";
-import Field from "../../../components/molecules/Field/Field";
-import PhoneField from "../../../components/molecules/PhoneField/PhoneField";
 import FieldGroup from "../../../components/molecules/FieldGroup/FieldGroup";
 import FormPage from "../../../components/molecules/FormPage/FormPage";
+import NameField from "../../../components/molecules/NameField/NameField";
+import PhoneField from "../../../components/molecules/PhoneField/PhoneField";
 import Screen from "../../../components/molecules/Screen/Screen";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
-import { useEditProfile } from "../../../queries/session";
+import { useEditProfile } from "../../../queries/account";
 import { useAccount } from "../../../stores/session";
 import { showToast } from "../../../stores/toast";
 
@@ -27,13 +27,7 @@ const Profile = ({ navigation }) => {
         <Screen title={t("account.profile")}>
             <FormPage form={form}>
                 <FieldGroup>
-                    <Field
-                        control={control}
-                        name="displayName"
-                        label={t("auth.displayName")}
-                        hint={t("auth.displayNameHint")}
-                        autoComplete="name"
-                    />
+                    <NameField control={control} />
                     <PhoneField control={control} hint={t("account.phoneHint")} />
                 </FieldGroup>
             </FormPage>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import ConfirmDialog from "../../../components/molecules/ConfirmDialog/ConfirmDialog";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
-import { useSignOut } from "../../../queries/session";
+import { useSignOut } from "../../../queries/account";
 
 const Leaving = () => {
     const { t } = useTranslation();

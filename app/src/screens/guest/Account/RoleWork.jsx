@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 import Notice from "../../../components/molecules/Notice/Notice";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
 import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
+import { ROLE_ICONS } from "../../../theme/roleIcons";
 
-export const WORK = {
-    manager: { route: "ManagerDashboard", icon: "storefront-outline", opensWhilePending: true },
-    reporter: { route: "MyReports", icon: "newspaper-outline" },
-    admin: { route: "AdminQueue", icon: "shield-checkmark-outline" },
+const WORK = {
+    manager: { route: "ManagerDashboard", opensWhilePending: true },
+    reporter: { route: "MyReports" },
+    admin: { route: "AdminQueue" },
 };
 
 // How the account's role stands, and the way to that role's screens.
@@ -32,7 +33,7 @@ const RoleWork = ({ user: { role, roleStatus, rejectionReason } }) => {
             {work && (!isPending || work.opensWhilePending) && (
                 <SectionCard>
                     <SettingsRow
-                        icon={work.icon}
+                        icon={ROLE_ICONS[role]}
                         title={t(`account.work.${role}`)}
                         subtitle={t(`account.workNotes.${role}`)}
                         onPress={() => navigation.navigate(work.route)}

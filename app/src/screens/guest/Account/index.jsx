@@ -1,7 +1,6 @@
 import { formatPhone } from "@soraseki/domain/phone.js";
 import { useTranslation } from "react-i18next";
 import Touchable from "../../../components/atoms/Touchable/Touchable";
-import LanguageChoice from "../../../components/molecules/LanguageChoice/LanguageChoice";
 import Page from "../../../components/molecules/Page/Page";
 import PointsBanner from "../../../components/molecules/PointsBanner/PointsBanner";
 import Screen from "../../../components/molecules/Screen/Screen";
@@ -11,12 +10,13 @@ import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
 import { useRefreshOnReturn } from "../../../hooks/useRefreshOnReturn";
 import { useProfile } from "../../../queries/session";
 import { useUser } from "../../../stores/session";
-import { chooseLanguage } from "../../../stores/settings";
 import Applications from "./Applications";
 import Identity from "./Identity";
+import Invitation from "./Invitation";
+import LanguageRow from "./LanguageRow";
 import Leaving from "./Leaving";
+import OpenRoles from "./OpenRoles";
 import RoleWork from "./RoleWork";
-import { styles } from "./styles";
 
 const Account = ({ navigation }) => {
     const { t } = useTranslation();
@@ -26,7 +26,7 @@ const Account = ({ navigation }) => {
     return (
         <Screen isTab title={t("common.tabs.Account")}>
             <Page onRefresh={user ? profile.refetch : undefined}>
-                <Identity user={user} />
+                {user ? <Identity user={user} /> : <Invitation />}
                 {user && <RoleWork user={user} />}
                 {user && (
                     <Touchable onPress={() => navigation.navigate("Points")}>
@@ -35,9 +35,7 @@ const Account = ({ navigation }) => {
                 )}
                 <Section title={t("account.settings")}>
                     <SectionCard>
-                        <SettingsRow icon="language-outline" title={t("account.language")}>
-                            <LanguageChoice onChoose={chooseLanguage} style={styles.languages} />
-                        </SettingsRow>
+                        <LanguageRow />
                         {user && (
                             <SettingsRow
                                 icon="person-outline"
@@ -56,7 +54,11 @@ const Account = ({ navigation }) => {
                     </SectionCard>
                 </Section>
                 {user?.role === "diner" && <Applications />}
-                {user && <Leaving />}
+                {user ? (
+                    <Leaving />
+                ) : (
+                    <OpenRoles onChoose={(role) => navigation.navigate("SignUp", { role })} />
+                )}
             </Page>
         </Screen>
     );

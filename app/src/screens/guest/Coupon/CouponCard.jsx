@@ -9,6 +9,7 @@ import { useLayout } from "../../../theme";
 import { dotted, useFormat } from "../../../utils/useFormat";
 import { useIsAbroad } from "../../../utils/useIsAbroad";
 import Instruction from "./Instruction";
+import Obstacle from "./Obstacle";
 import { styles } from "./styles";
 
 // On a short phone the photo gives way, so that the staff see the whole card at once.
@@ -21,24 +22,28 @@ const Fact = ({ label, value, align }) => (
     </Stack>
 );
 
-const CouponCard = (props) => {
-    const { coupon, restaurant, booking, standing } = props;
+const CouponCard = ({ coupon, restaurant, booking, standing }) => {
     const { t } = useTranslation();
     const format = useFormat();
     const isAbroad = useIsAbroad();
     const { height } = useLayout();
     const otherName = format.otherName(restaurant);
+    const isUsable = standing === "usable";
     const isAttached = booking && standing !== "awaitingAnswer";
     return (
         <Card flush style={styles.card}>
             <Photo path={restaurant.cover?.cardUrl} style={{ height: photoHeightFor(height) }} />
             <Stack style={styles.offer}>
+                {/* Above the offer, so that long conditions cannot push it out of sight. */}
+                {!isUsable && (
+                    <Obstacle coupon={coupon} restaurant={restaurant} standing={standing} />
+                )}
                 <View>
-                    <Text variant="label" centred>
+                    <Text variant="label" centred numberOfLines={2}>
                         {format.name(restaurant)}
                     </Text>
                     {otherName && (
-                        <Text variant="caption" centred>
+                        <Text variant="caption" centred numberOfLines={1}>
                             {otherName}
                         </Text>
                     )}
@@ -57,13 +62,14 @@ const CouponCard = (props) => {
                 <View style={styles.dashes} />
             </View>
             <Stack gap={14} style={styles.stub}>
-                <Row spread wrap>
+                <Row spread wrap style={!isAttached && styles.alone}>
                     <Fact
                         label={dotted(
                             t("restaurant.coupon.validUntil"),
                             isAbroad && t("common.japanTime"),
                         )}
                         value={format.fullDate(coupon.validTo)}
+                        align={isAttached ? "flex-start" : "center"}
                     />
                     {isAttached && (
                         <Fact
@@ -73,7 +79,7 @@ const CouponCard = (props) => {
                         />
                     )}
                 </Row>
-                <Instruction {...props} />
+                {isUsable && <Instruction />}
                 {booking && (
                     <Text variant="caption" centred>
                         {dotted(

@@ -14,7 +14,8 @@ export const styles = StyleSheet.create({
         borderStyle: "dashed",
         borderColor: "#D0D0D0",
     },
-    stub: { padding: 20, paddingTop: 16 },
+    stub: { padding: 16 },
+    alone: { justifyContent: "center" },
     instruction: {
         paddingVertical: 12,
         paddingHorizontal: 4,

@@ -8,7 +8,7 @@ import PasswordField from "../../../components/molecules/PasswordField/PasswordF
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useResetPassword } from "../../../queries/account";
 
-const NewPasswordForm = ({ email, sendsMail, onDone }) => {
+const NewPasswordForm = ({ email, delivery: { sendsMail, supportEmail }, onDone }) => {
     const { t } = useTranslation();
     const reset = useResetPassword();
     const { control, submit, busy, error } = useSchemaForm(resetSchema, {
@@ -20,7 +20,9 @@ const NewPasswordForm = ({ email, sendsMail, onDone }) => {
             <Notice
                 icon="mail"
                 message={t(sendsMail ? "auth.reset.sent" : "auth.reset.noMail", {
+                    context: supportEmail && "support",
                     email,
+                    supportEmail,
                     minutes: RESET_CODE.minutes,
                 })}
             />

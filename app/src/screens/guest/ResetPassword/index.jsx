@@ -11,7 +11,7 @@ import NewPasswordForm from "./NewPasswordForm";
 const ResetPassword = ({ navigation, route }) => {
     const { t } = useTranslation();
     const request = useRequestResetCode();
-    const { control, submit, busy, error } = useSchemaForm(resetRequestSchema, {
+    const { control, getValues, submit, busy, error } = useSchemaForm(resetRequestSchema, {
         defaultValues: { email: route.params?.email ?? "" },
         onSubmit: request.mutateAsync,
     });
@@ -21,7 +21,7 @@ const ResetPassword = ({ navigation, route }) => {
                 <>
                     <NewPasswordForm
                         email={request.variables.email}
-                        sendsMail={request.data.sendsMail}
+                        delivery={request.data}
                         onDone={() => navigation.goBack()}
                     />
                     <Button
@@ -40,7 +40,12 @@ const ResetPassword = ({ navigation, route }) => {
                         kind="plain"
                         small
                         title={t("auth.signIn")}
-                        onPress={() => navigation.replace("SignIn")}
+                        onPress={() =>
+                            navigation.replace("SignIn", {
+                                ...route.params,
+                                email: getValues("email"),
+                            })
+                        }
                     />
                 </>
             )}

@@ -7,14 +7,15 @@ import ErrorNotice from "../../../components/molecules/ErrorNotice/ErrorNotice";
 import Notice from "../../../components/molecules/Notice/Notice";
 import PasswordField from "../../../components/molecules/PasswordField/PasswordField";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
-import { useSignIn } from "../../../queries/session";
+import { useSignIn } from "../../../queries/account";
 import { useAccount } from "../../../stores/session";
 
 const SignIn = ({ navigation, route }) => {
     const { t } = useTranslation();
     const signIn = useSignIn();
+    const lastEmail = useAccount()?.authSubject ?? "";
     const { control, getValues, submit, busy, error } = useSchemaForm(signInSchema, {
-        defaultValues: { email: useAccount()?.authSubject ?? "", password: "" },
+        defaultValues: { email: route.params?.email || lastEmail, password: "" },
         onSubmit: (credentials) =>
             signIn.mutateAsync(credentials, { onSuccess: () => navigation.goBack() }),
     });

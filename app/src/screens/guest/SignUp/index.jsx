@@ -9,10 +9,10 @@ import AuthFrame from "../../../components/molecules/AuthFrame/AuthFrame";
 import ChoiceRow from "../../../components/molecules/ChoiceRow/ChoiceRow";
 import EmailField from "../../../components/molecules/EmailField/EmailField";
 import ErrorNotice from "../../../components/molecules/ErrorNotice/ErrorNotice";
-import Field from "../../../components/molecules/Field/Field";
+import NameField from "../../../components/molecules/NameField/NameField";
 import PasswordField from "../../../components/molecules/PasswordField/PasswordField";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
-import { useSignUp } from "../../../queries/session";
+import { useSignUp } from "../../../queries/account";
 
 const RoleChoice = ({ control }) => {
     const { t } = useTranslation();
@@ -42,24 +42,18 @@ const SignUp = ({ navigation, route }) => {
         user.role === "diner" || route.params?.resumes
             ? navigation.goBack()
             : navigation.popTo("Tabs", { screen: "Account" });
-    const { control, submit, busy, error } = useSchemaForm(signUpSchema, {
+    const { control, getValues, submit, busy, error } = useSchemaForm(signUpSchema, {
         defaultValues: {
             displayName: "",
             email: route.params?.email ?? "",
             password: "",
-            role: "diner",
+            role: SIGN_UP_ROLES.find((role) => role === route.params?.role) ?? "diner",
         },
         onSubmit: (details) => signUp.mutateAsync(details, { onSuccess: moveOn }),
     });
     return (
         <AuthFrame title={t("auth.signUp")}>
-            <Field
-                control={control}
-                name="displayName"
-                label={t("auth.displayName")}
-                hint={t("auth.displayNameHint")}
-                autoComplete="name"
-            />
+            <NameField control={control} />
             <EmailField control={control} />
             <PasswordField control={control} isNew />
             <RoleChoice control={control} />
@@ -69,7 +63,9 @@ const SignUp = ({ navigation, route }) => {
                 kind="plain"
                 small
                 title={t("auth.toSignIn")}
-                onPress={() => navigation.replace("SignIn", route.params)}
+                onPress={() =>
+                    navigation.replace("SignIn", { ...route.params, email: getValues("email") })
+                }
             />
         </AuthFrame>
     );

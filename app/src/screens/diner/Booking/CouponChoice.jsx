@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import ChoiceRow from "../../../components/molecules/ChoiceRow/ChoiceRow";
 import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
 import Sheet from "../../../components/molecules/Sheet/Sheet";
-import { dotted, useFormat } from "../../../utils/useFormat";
+import { useFormat } from "../../../utils/useFormat";
 
-const CouponRow = ({ coupons, attached, visit, onChoose }) => {
+const CouponChoice = ({ coupons, attached, visit, onChoose }) => {
     const { t } = useTranslation();
     const format = useFormat();
     const [choosing, setChoosing] = useState(false);
@@ -18,6 +18,10 @@ const CouponRow = ({ coupons, attached, visit, onChoose }) => {
                   from: format.fullDate(coupon.validFrom),
                   to: format.fullDate(coupon.validTo),
               });
+    const termsOf = ({ mustMentionAtBooking, conditions }) =>
+        [mustMentionAtBooking && t("restaurant.coupon.attach"), conditions]
+            .filter(Boolean)
+            .join("\n");
     const choose = (id) => {
         setChoosing(false);
         onChoose(id);
@@ -44,13 +48,7 @@ const CouponRow = ({ coupons, attached, visit, onChoose }) => {
                         <ChoiceRow
                             key={coupon.id}
                             title={coupon.title}
-                            caption={
-                                whyUnfit(coupon) ??
-                                dotted(
-                                    coupon.mustMentionAtBooking && t("booking.mustAttach"),
-                                    coupon.conditions,
-                                )
-                            }
+                            caption={whyUnfit(coupon) ?? termsOf(coupon)}
                             chosen={coupon === attached}
                             disabled={Boolean(whyUnfit(coupon))}
                             onPress={() => choose(coupon.id)}
@@ -67,4 +65,4 @@ const CouponRow = ({ coupons, attached, visit, onChoose }) => {
     );
 };
 
-export default CouponRow;
+export default CouponChoice;

@@ -1,0 +1,5 @@
+export const ROLE_ICONS = {
+    manager: "storefront-outline",
+    reporter: "newspaper-outline",
+    admin: "shield-checkmark-outline",
+};
