@@ -90,9 +90,12 @@ export const reason = paragraphs({ max: LIMITS.reason });
 
 export const partySize = integer(1, LIMITS.party);
 
-// A Japanese keyboard types 。 for a dot.
+const TWO_WORDS = /[\p{L}\p{N}]\s+[\p{L}\p{N}]/u;
+
+// Keyboards type 。 for a dot, or a space after it. Two words joined would be a stranger's address.
 export const email = tidied(
-    (typed) => compactAscii(typed).replaceAll("。", ".").toLowerCase(),
+    (typed) =>
+        TWO_WORDS.test(typed) ? typed : compactAscii(typed).replaceAll("。", ".").toLowerCase(),
     z.email().max(254),
 );
 

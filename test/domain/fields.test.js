@@ -39,6 +39,7 @@ test("an email address is read as pasted, or as a Japanese keyboard types it", (
         "Aoi-K@example. com",
     ];
     readsAs(fields.email, forms, "aoi-k@example.com");
+    assert.match(complaint(fields.email, "Aoi aoi@example.com"), /email/);
 });
 
 test("amounts are read with commas, units and full-width digits", () => {
