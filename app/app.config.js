@@ -43,7 +43,7 @@ export default {
     name: "Soraseki",
     slug: "soraseki",
     scheme: "soraseki",
-    version: "1.0.0",
+    version: "1.1.0",
     platforms: ["ios", "android"],
     // iPads, and tablets from Android 16 on, still turn.
     orientation: "portrait",
