@@ -42,8 +42,12 @@ test("an admin reads a pending page and approves it, and a rejection's reason su
     await expect(text(page, "No connection")).toBeVisible();
     await reconnect();
     await button(page, "Retry").click();
-    await expect(text(page, "Nothing is waiting")).toBeVisible();
+    await expect(text(page, "No managers waiting")).toBeVisible();
     expect((await ok("GET /me", { as: manager })).rejectionReason).toBe("We could not reach you.");
+
+    await button(page, "Show the whole queue").click();
+    await decide(page, "Approve", "Ren");
+    await expect(text(page, "Nothing is waiting")).toBeVisible();
 });
 
 test("an admin marks a restaurant as trending, hides it and its content, and brings all back", async ({

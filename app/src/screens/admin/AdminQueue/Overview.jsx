@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { LIMITS } from "@soraseki/domain/limits.js";
 import { useTranslation } from "react-i18next";
 import Card from "../../../components/atoms/Card/Card";
-import Chip from "../../../components/atoms/Chip/Chip";
 import IconTile from "../../../components/atoms/IconTile/IconTile";
 import Row from "../../../components/atoms/Row/Row";
 import Stack from "../../../components/atoms/Stack/Stack";
 import Text from "../../../components/atoms/Text/Text";
 import Touchable from "../../../components/atoms/Touchable/Touchable";
 import Banner from "../../../components/molecules/Banner/Banner";
+import ChoiceTile from "../../../components/molecules/ChoiceTile/ChoiceTile";
 import { useFormat } from "../../../utils/useFormat";
 import { styles } from "./styles";
 
@@ -35,7 +35,7 @@ const Overview = ({ counts, kind, onPick }) => {
                 caption={t("admin.oldestFirst")}
             />
             <Card flush>
-                <Row gap={0} align="stretch">
+                <Row wrap gap={0} align="stretch">
                     {Object.entries(TOOLS).map(([name, { icon, to }]) => (
                         <Touchable
                             key={name}
@@ -50,13 +50,16 @@ const Overview = ({ counts, kind, onPick }) => {
                     ))}
                 </Row>
             </Card>
-            <Row wrap style={styles.chips}>
+            <Row wrap align="stretch">
                 {Object.entries(counts).map(([each, count]) => (
-                    <Chip
+                    <ChoiceTile
                         key={each}
                         role="checkbox"
-                        title={`${t(`admin.lines.${each}`)} ${sumOf(count)}`}
-                        on={each === kind}
+                        title={sumOf(count)}
+                        caption={t(`admin.lines.${each}`)}
+                        label={`${t(`admin.lines.${each}`)} ${sumOf(count)}`}
+                        chosen={each === kind}
+                        style={styles.line}
                         onPress={() => onPick(each === kind ? undefined : each)}
                     />
                 ))}

@@ -14,27 +14,34 @@ const AdminQueue = ({ navigation, route }) => {
     const kind = route.params?.kind;
     const queue = useAdminList(["queue"], { kind });
     useRefreshOnReturn(queue);
+    const counts = queue.data?.counts;
+    const pick = (picked) => navigation.setParams({ kind: picked });
+    const othersWait = kind && Object.values(counts ?? {}).some(Boolean);
     return (
         <AdminScreen title={t("admin.queue")}>
             <PagedList
                 query={queue}
                 keyExtractor={keyOf}
-                header={
-                    queue.data && (
-                        <Overview
-                            counts={queue.data.counts}
-                            kind={kind}
-                            onPick={(picked) => navigation.setParams({ kind: picked })}
-                        />
-                    )
-                }
+                header={counts && <Overview counts={counts} kind={kind} onPick={pick} />}
                 renderItem={(entry) => <QueueCard entry={entry} />}
                 empty={
-                    <EmptyState
-                        icon="checkmark-done"
-                        title={t("admin.queueEmpty")}
-                        message={t("admin.queueEmptyNote")}
-                    />
+                    othersWait ? (
+                        <EmptyState
+                            icon="checkmark"
+                            title={t(`admin.lineEmpty.${kind}`)}
+                            action={{
+                                kind: "outline",
+                                title: t("admin.showOthers"),
+                                onPress: () => pick(undefined),
+                            }}
+                        />
+                    ) : (
+                        <EmptyState
+                            icon="checkmark-done"
+                            title={t("admin.queueEmpty")}
+                            message={t("admin.queueEmptyNote")}
+                        />
+                    )
                 }
             />
         </AdminScreen>

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
+// Four tools and three lines to a row. One whose label outgrows its share moves down whole.
 export const styles = StyleSheet.create({
-    tool: { flex: 1, alignItems: "center", gap: 4, paddingVertical: 12 },
-    // A chip's touch target already leaves room above and below it.
-    chips: { columnGap: 6, rowGap: 0, marginVertical: -4 },
+    tool: { flexGrow: 1, minWidth: "24%", alignItems: "center", gap: 4, paddingVertical: 12 },
+    line: { flexGrow: 1, minWidth: "30%" },
 });
