@@ -11,9 +11,11 @@ const addStages = async (api, { manager, admin }) => {
             clearedWithManager = 0 WHERE id IN (${[rejected, waiting, ready]})`);
     for (const id of [rejected, waiting])
         await api.ok(`POST /manager/restaurants/${id}/publish`, { as: manager });
+    const [report] = (await api.ok("GET /admin/reports", { as: admin })).items;
     const decisions = {
         [`restaurants/${hidden}/hide`]: "Diners report that the phone number is wrong",
         [`restaurants/${rejected}/reject`]: "The address has no building or floor",
+        [`reports/${report.id}/hide`]: "It names a member of staff",
         "photos/2/hide": "It shows another restaurant's dish",
         "coupons/2/hide": "The conditions are unclear",
     };
@@ -21,11 +23,24 @@ const addStages = async (api, { manager, admin }) => {
         await api.ok(`POST /admin/${path}`, { as: admin, body: { reason } });
 };
 
-// The demo, after all that can befall a manager. Scenes may also redeem vouchers in it.
+export const SUSPENDED_ID = 900;
+
+const addSuspendedDiner = async ({ given, ok }, { admin }) => {
+    const diner = given.user({ id: SUSPENDED_ID, displayName: "Absent Diner" });
+    given.points(diner, 620);
+    await ok("POST /vouchers/convert", { as: diner });
+    await ok(`POST /admin/users/${diner.id}/suspend`, {
+        as: admin,
+        body: { reason: "Booked four tables in a month and came to none" },
+    });
+};
+
+// The demo, after all that can befall its accounts. Scenes may also redeem vouchers in it.
 export const eventful = async (api) => {
     const accounts = await seedDemo(api, { size: 32 });
     const { manager: as } = accounts;
     await addStages(api, accounts);
+    await addSuspendedDiner(api, accounts);
 
     const restaurant = { id: 1 };
     api.given.coupon(restaurant, { title: "Spring sake tasting", validFrom: "2027-03-01" });

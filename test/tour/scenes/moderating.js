@@ -1,16 +1,37 @@
+import { pickPhotos } from "../../support/editorSteps.js";
+import { jpeg } from "../../support/pictures.js";
+import { SUSPENDED_ID } from "../eventfulDatabase.js";
+import { wordsOf } from "../words.js";
 import { empty, scenesOf, tap, type } from "./writing.js";
 
 const as = "admin";
+const eventful = { data: "eventful" };
+const suspended = { ...eventful, path: `/admin/accounts/${SUSPENDED_ID}` };
+const hidden = { path: "/admin/content/hidden" };
+
+const typeTitle = type("reports.title", "炭火の香り");
+
+const pickPhotoAndTextFile = async ({ page, language }) =>
+    pickPhotos(
+        page,
+        [await jpeg(), Buffer.from("Dear diary")],
+        page.getByText(wordsOf(language, "editors.photos.add")),
+    );
 
 export default [
-    scenesOf("MyReports", { as: "reporter", path: "/reports" }, { empty }),
+    scenesOf(
+        "MyReports",
+        { as: "reporter", path: "/reports" },
+        { draft: [tap("reports.write"), typeTitle, tap("common.back")], hidden: eventful, empty },
+    ),
     scenesOf(
         "ReportEditor",
         { as: "reporter", path: "/reports/new?restaurantId=1" },
         {
             choose: { path: "/reports/new", steps: [tap("reports.choose")] },
             mistakes: [tap("reports.publish")],
-            discard: [type("reports.title", "炭火の香り"), tap("reports.discard")],
+            discard: [typeTitle, tap("reports.discard")],
+            refused: [pickPhotoAndTextFile],
         },
     ),
     scenesOf(
@@ -29,13 +50,26 @@ export default [
             reports: [tap("admin.kinds.reports")],
             photos: [tap("admin.kinds.photos")],
             coupons: [tap("admin.kinds.coupons")],
-            hidden: { path: "/admin/content/hidden" },
+            hide: [tap("admin.kinds.reports"), tap("admin.hide.verb")],
+            hidden,
+            unhide: { ...hidden, steps: [tap("admin.unhide.verb")] },
             empty: { ...empty, path: "/admin/content/trending" },
         },
     ),
-    scenesOf("AdminRestaurant", { as, path: "/admin/restaurants/1" }),
+    scenesOf(
+        "AdminRestaurant",
+        { as, path: "/admin/restaurants/1" },
+        { hide: [tap("admin.hide.verb")] },
+    ),
     scenesOf("AdminPreview", { as, path: "/admin/restaurants/1/preview" }),
-    scenesOf("AdminAccounts", { as, path: "/admin/accounts" }, { empty: [tap("admin.suspended")] }),
+    scenesOf(
+        "AdminAccounts",
+        { as, path: "/admin/accounts" },
+        {
+            suspended: { ...eventful, steps: [tap("admin.suspended")] },
+            empty: [tap("admin.suspended")],
+        },
+    ),
     scenesOf(
         "AdminAccount",
         { as, path: "/admin/accounts/1" },
@@ -44,6 +78,9 @@ export default [
             bookings: [tap("admin.tabs.bookings")],
             points: [tap("admin.tabs.points")],
             vouchers: [tap("admin.tabs.vouchers")],
+            suspended,
+            frozen: { ...suspended, steps: [tap("admin.tabs.vouchers")] },
+            restore: { ...suspended, steps: [tap("admin.restore.verb")] },
         },
     ),
 ].flat();
