@@ -4,6 +4,25 @@ import { diningDaySpan } from "./time.js";
 
 const startsIn = ({ from, until }, { start }) => start >= from && start < until;
 
+// What a stored slot holds of the room.
+const shareOf = ({ id, start, stayMinutes, seatsTaken, seatsTotal }, week, now) => {
+    const seats = start > now ? seatsTotal : seatsTaken;
+    return {
+        id,
+        start,
+        stayMinutes: Math.max(stayMinutes, usualStayAt(week, start)),
+        seats,
+        wanted: seats,
+    };
+};
+
+// Whether the stored slot `id` can have `more` seats.
+export const hasRoomFor = ({ roomSeats, week, stored, now }, { id, more }) => {
+    const shares = stored.map((slot) => shareOf(slot, week, now));
+    shares.find((share) => share.id === id).wanted += more;
+    return growWithinRoom(roomSeats, shares).every(({ seats, wanted }) => seats === wanted);
+};
+
 // What brings a span of time in line with a planned week: slots to `open` ({start, stayMinutes,
 // seats}), stored ones to `remove`, and booked ones to `shrink` ({id, seats}). `stored` must reach a
 // whole stay past both ends of the span.
@@ -15,17 +34,10 @@ export const planFill = ({ roomSeats, week, span, stored, editedDays, now }) => 
     const followsPattern = (slot) =>
         startsIn(span, slot) && !editedSpans.some((edited) => startsIn(edited, slot));
 
-    const claimOf = (slot) => {
-        const { id, start, seatsTaken, seatsTotal } = slot;
-        const wanted = start > now ? seatsTotal : seatsTaken;
-        return {
-            id,
-            start,
-            stayMinutes: Math.max(slot.stayMinutes, usualStayAt(week, start)),
-            seats: followsPattern(slot) ? seatsTaken : wanted,
-            wanted,
-        };
-    };
+    const claimOf = (slot) => ({
+        ...shareOf(slot, week, now),
+        ...(followsPattern(slot) && { seats: slot.seatsTaken }),
+    });
 
     const kept = stored.filter((slot) => slot.booked || !followsPattern(slot));
     const keptStarts = new Set(kept.map(({ start }) => start));

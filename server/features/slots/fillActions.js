@@ -1,5 +1,5 @@
 import { STAY_MINUTES } from "@soraseki/domain/schemas/slots.js";
-import { planFill } from "@soraseki/domain/slotFill.js";
+import { hasRoomFor, planFill } from "@soraseki/domain/slotFill.js";
 import { coverageOf } from "@soraseki/domain/slotHours.js";
 import { planWeek } from "@soraseki/domain/slotPattern.js";
 import { addDays, MINUTE } from "@soraseki/domain/time.js";
@@ -10,6 +10,11 @@ import { daysToHorizon, oneDay, spanOf, stillToCome } from "./spans.js";
 import * as sql from "./sql.js";
 
 const LONGEST_STAY = STAY_MINUTES.max * MINUTE;
+
+const withinAStayOf = ({ from, until }) => ({
+    from: from - LONGEST_STAY,
+    until: until + LONGEST_STAY,
+});
 
 // One day past the horizon, so that each day is ready before it comes on sale.
 export const daysToFill = (now) => {
@@ -49,8 +54,7 @@ export const fillDays = ({ db, clock }, { restaurantId, pattern: json }, ...runs
     const week = planWeek(pattern);
     const plans = runs.map((days) => {
         const span = stillToCome(spanOf(days), now);
-        const nearby = { from: span.from - LONGEST_STAY, until: span.until + LONGEST_STAY };
-        const stored = sql.slotsToPlanAround(db, { restaurantId, now, ...nearby });
+        const stored = sql.slotsToPlanAround(db, { restaurantId, now, ...withinAStayOf(span) });
         const editedDays = daySql.editedDays(db, { restaurantId, ...days });
         const { roomSeats } = pattern;
         return { stored, ...planFill({ roomSeats, week, span, stored, editedDays, now }) };
@@ -63,6 +67,17 @@ export const fillDays = ({ db, clock }, { restaurantId, pattern: json }, ...runs
     for (const slot of shrink) sql.setSeats(db, slot);
     putSlots(db, restaurantId, { open, stored });
     return open.length;
+};
+
+// Without a pattern the room's size is unknown.
+export const fitsRoom = ({ db, clock }, { id, restaurantId, start }, more) => {
+    const saved = findPattern(db, restaurantId);
+    if (!saved) return true;
+    const now = clock.now();
+    const pattern = JSON.parse(saved.pattern);
+    const nearby = withinAStayOf({ from: start, until: start });
+    const stored = sql.slotsToPlanAround(db, { restaurantId, now, ...nearby });
+    return hasRoomFor({ ...pattern, week: planWeek(pattern), stored, now }, { id, more });
 };
 
 // Call before changing a day by hand. A day that the pattern has not reached gets its slots first,

@@ -14,6 +14,11 @@ export const tooManySeats = refusal(422, "tooManySeats", {
     ja: `1つの枠の席数は${figure(LIMITS.slotSeats)}席までです。`,
 });
 
+export const roomIsFull = refusal(409, "roomIsFull", {
+    en: "Every seat in the room is booked or on sale at that time. If you have extra seats, tap the time and enter its total.",
+    ja: "この時間帯は、お店の全席が予約済みか販売中です。臨時の席がある場合は、時刻をタップして席数を入力してください。",
+});
+
 export const slotIsBooked = refusal(409, "slotIsBooked", {
     en: "This slot has bookings or requests, so it cannot be removed. Stop its sales instead.",
     ja: "予約またはリクエストがある枠は削除できません。代わりに販売を停止してください。",

@@ -3,9 +3,9 @@ import { diningDayOf } from "@soraseki/domain/time.js";
 import { inTransaction } from "../../db/statements.js";
 import { found } from "../../http/refusal.js";
 import { ownedRestaurant } from "../restaurants/actions.js";
-import { takeOverDay } from "./fillActions.js";
+import { fitsRoom, takeOverDay } from "./fillActions.js";
 import { markEdited } from "./daySql.js";
-import { seatsAlreadyTaken, slotIsBooked, tooManySeats } from "./refusals.js";
+import { roomIsFull, seatsAlreadyTaken, slotIsBooked, tooManySeats } from "./refusals.js";
 import * as sql from "./sql.js";
 import { inSlotBatch } from "./summarySql.js";
 
@@ -52,7 +52,10 @@ export const changeSlot = (context, manager, id, { seatsTotal, stopped }) =>
 
 // Relative, so that taps from any number of phones add up in whatever order they arrive.
 export const adjustSeats = (context, manager, id, { change }) =>
-    editSlot(context, manager, id, (slot) => setSeats(context.db, slot, slot.seatsTotal + change));
+    editSlot(context, manager, id, (slot) => {
+        if (change > 0 && !fitsRoom(context, slot, change)) throw roomIsFull();
+        setSeats(context.db, slot, slot.seatsTotal + change);
+    });
 
 export const removeSlot = (context, manager, id) =>
     editSlot(context, manager, id, (slot) => {

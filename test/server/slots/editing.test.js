@@ -53,6 +53,21 @@ test("seat taps that arrive together all count, down to the seats taken", async 
     assert.equal(await stocked(SATURDAY), "18:00×4");
 });
 
+test("a tap on + cannot sell a seat that an overlapping slot holds", async (t) => {
+    const { call, as, day, savePattern, changeSlot, stocked } = startRestaurant(t);
+    await savePattern(dinnerPattern({ intervalMinutes: 60 }));
+    const [six, seven, eight] = (await day(SATURDAY)).slots;
+    const tap = async ({ id }, change) =>
+        (await call(`POST /manager/slots/${id}/seats`, { as, body: { change } })).body.code;
+    assert.equal(await tap(six, 1), "roomIsFull");
+    await tap(six, -1);
+    assert.equal(await tap(seven, 1), "roomIsFull");
+    await tap(eight, -1);
+    await tap(seven, 1);
+    await changeSlot(six, { seatsTotal: 14 });
+    assert.equal(await stocked(SATURDAY), "18:00×14 19:00×11 20:00×9");
+});
+
 test("500 slots go in one call, and bad input is refused by name", async (t) => {
     const { call, as, base } = startRestaurant(t);
     const post = async (slots) => (await call(`POST ${base}/slots`, { as, body: { slots } })).body;
