@@ -16,11 +16,11 @@ test("width, case, diacritics, the kind of kana and ヶ or ケ make no differenc
 });
 
 test("dakuten, the long-vowel mark, kanji and punctuation are kept", () => {
-    assert.deepEqual(["バー", "パー", "ハ", '𠮷野家 100%_"*', "한식"].map(foldText), [
+    assert.deepEqual(["バー", "パー", "ハ", '𩸽の家 100%_"*', "한식"].map(foldText), [
         "ばー",
         "ぱー",
         "は",
-        '𠮷野家 100%_"*',
+        '𩸽の家 100%_"*',
         "한식",
     ]);
 });

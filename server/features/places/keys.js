@@ -7,13 +7,7 @@ const replacing = (replacements) => {
     return (text) => text.replace(pattern, (found) => replacements[found]);
 };
 
-const withCommonCharacters = replacing(
-    Object.fromEntries(
-        "がけ ゕけ 之の 乃の っつ 龍竜 澤沢 條条 嶋島 﨑崎 髙高 濱浜 國国 櫻桜 惠恵 麴麹 諫諌 鶯鴬 螢蛍 祗祇"
-            .split(" ")
-            .map((pair) => [...pair]),
-    ),
-);
+const withCommonCharacters = replacing({ が: "け", ゕ: "け", 之: "の", 乃: "の", っ: "つ" });
 
 // "shu" and "chu" are listed so that their "hu" is left alone.
 const asHepburn = replacing({

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { cpSync, readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
+import { addIndexFunctions } from "@soraseki/server/features/search/indexFunctions.js";
 import Database from "better-sqlite3";
 import sharp from "sharp";
 import { startApi } from "../../support/api.js";
@@ -62,26 +63,46 @@ for (const release of releases) {
     });
 }
 
+const changedCopyOf = (t, release, change) => {
+    const folder = temporaryFolder(t);
+    cpSync(join(FIXTURES, release), folder, { recursive: true });
+    const db = new Database(join(folder, "soraseki.db"));
+    change(db);
+    db.close();
+    return folder;
+};
+
+test("a name that 1.0.0 indexed with old kanji is found by the usual ones", async (t) => {
+    const copyOf = changedCopyOf(t, "data-1.0.0", (db) => {
+        addIndexFunctions(db);
+        db.function("searchText", { deterministic: true }, (fields) => JSON.parse(fields)[0]);
+        db.exec("UPDATE restaurants SET name = '髙﨑屋'; UPDATE users SET displayName = '渡邊'");
+    });
+    const { ok, given } = startApi(t, { copyOf });
+    const as = given.user({ role: "admin" });
+    const count = async (path) => (await ok(`GET ${path}`, { as })).items.length;
+    const paths = ["/restaurants?q=高崎", "/admin/restaurants?q=髙﨑", "/admin/users?q=渡辺"];
+    assert.deepEqual(await Promise.all(paths.map(count)), [1, 1, 4]);
+});
+
 test("mail that 1.0.0 had queued is sent, and photos that it had hidden stop being served", async (t) => {
-    const copyOf = temporaryFolder(t);
-    cpSync(join(FIXTURES, "data-1.0.0"), copyOf, { recursive: true });
-    const old = new Database(join(copyOf, "soraseki.db"));
-    const uploadIds = old.prepare("SELECT id FROM uploads").pluck().all();
-    old.exec(`
+    const copyOf = changedCopyOf(t, "data-1.0.0", (db) =>
+        db.exec(`
         UPDATE photos SET hidden = 1;
         UPDATE reports SET status = 'hidden';
         DELETE FROM outbox;
         INSERT INTO outbox (notificationId, channel, dueAt)
-        SELECT max(id), 'mail', 0 FROM notifications WHERE audience = 'diner'`);
-    old.close();
+        SELECT max(id), 'mail', 0 FROM notifications WHERE audience = 'diner'`),
+    );
 
     const now = "2027-01-10 12:00";
-    const { call, travelTo, mail } = startApi(t, { copyOf, now });
+    const { call, travelTo, mail, db } = startApi(t, { copyOf, now });
     await travelTo(now);
     assert.deepEqual(
         mail.sent.map(({ to }) => to),
         ["aoi@example.com"],
     );
+    const uploadIds = db.prepare("SELECT id FROM uploads").pluck().all();
     const replies = await Promise.all(uploadIds.map((id) => call(`GET /photos/${id}.jpg`)));
     assert.deepEqual(
         replies.map(({ status }) => status),

@@ -12,6 +12,7 @@ import { namesOf, startSearching } from "./searching.js";
 const GRILL = "炭火焼肉まるやま新宿店";
 const SUSHI = "鮨 さいとう";
 const NOODLES = "ラーメン一番";
+const OLD_FORMS = "𠮷田 髙﨑店";
 const SIGNS = '100% "Joe\'s" a_b*';
 
 const FOUND_BY = [
@@ -21,6 +22,7 @@ const FOUND_BY = [
     ],
     [SUSHI, ["鮨", "鮨さいとう", "市ヶ谷", "市ケ谷駅", "Ichigaya Station", "saito", "２ー１４"]],
     [NOODLES, ["ﾗｰﾒﾝ", "らーめん", "いちばん"]],
+    [OLD_FORMS, ["吉田", "高崎", "髙崎", "𠮷田髙﨑店"]],
     [SIGNS, ["%", "_", '"', "*", "joe’s", "bar"]],
     [undefined, ["焼肉 渋谷", "ま%ま", "ま_や", "まる*", "鮨 OR 焼肉", "店東京", "\\", "'; --"]],
 ];
@@ -35,6 +37,7 @@ test("every word must occur in the names, genres, courses, station or address", 
         nearestStation: { name: "市ケ谷", nameLatin: "Ichigaya" },
     });
     given.restaurant({ name: NOODLES, nameKana: "ラーメンイチバン" });
+    given.restaurant({ name: OLD_FORMS });
     given.restaurant({ name: SIGNS, genres: ["bar"] });
 
     for (const [name, keywords] of FOUND_BY) {
