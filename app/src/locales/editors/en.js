@@ -149,6 +149,8 @@ export const en = {
         prompt: "Seats to book online",
         count_one: "Seats on sale for 1 day",
         count_other: "Seats on sale for {{count}} days",
+        ready_one: "Seats ready for 1 day",
+        ready_other: "Seats ready for {{count}} days",
         none: "No seats are on sale",
         noneAdvice: "Diners can't book online until you add slots.",
         add: "Add slots",

@@ -145,6 +145,7 @@ export const ja = {
         title: "予約枠カレンダー",
         prompt: "ネット予約用の席数",
         count_other: "{{count}}日分を受付中",
+        ready_other: "{{count}}日分を準備済み",
         none: "受付中の予約枠がありません",
         noneAdvice: "予約枠を追加するまでネット予約は入りません。",
         add: "枠を追加",

@@ -67,7 +67,9 @@ export const useParts = (listing, open) => {
             "SlotCalendar",
             "calendar-outline",
             calendar && daysOnSale > 0,
-            t("editors.slots.count", { count: daysOnSale }),
+            t(`editors.slots.${listing.status === "live" ? "count" : "ready"}`, {
+                count: daysOnSale,
+            }),
         ),
         courses: collection("courses", "CourseList", "restaurant-outline"),
         coupons: collection("coupons", "CouponList", "ticket-outline"),
