@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { PaperProvider } from "react-native-paper";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import TapShield from "./components/atoms/TapShield/TapShield";
 import { OnTopContext } from "./components/molecules/ModalLayer/ModalLayer";
 import Navigation from "./navigation/Navigation";
 import ToastHost from "./navigation/ToastHost";
@@ -14,6 +15,13 @@ import { DeviceContext } from "./services/device";
 import { startUp } from "./startUp";
 import { tick, TICK } from "./stores/clock";
 import { paperTheme } from "./theme/paperTheme";
+
+const onTop = (
+    <>
+        <ToastHost />
+        <TapShield />
+    </>
+);
 
 // The whole app, around the device that an entry hands in (see services/device.js).
 export const createApp = (device) => {
@@ -37,10 +45,10 @@ export const createApp = (device) => {
                             <QueryClientProvider client={queryClient}>
                                 <PaperProvider theme={paperTheme}>
                                     <StatusBar style="light" />
-                                    <OnTopContext value={<ToastHost />}>
+                                    <OnTopContext value={onTop}>
                                         <Navigation />
                                     </OnTopContext>
-                                    <ToastHost />
+                                    {onTop}
                                 </PaperProvider>
                             </QueryClientProvider>
                         </DeviceContext>

@@ -72,7 +72,7 @@ test("a heart answers at once and goes back on failure, and a hidden restaurant 
     const page = await openApp("/saved", { as: diner });
     const held = [];
     await page.route(`${api.url}/bookmarks/1`, (route) => held.push(route), { times: 1 });
-    await button(page, "Remove Kitchen 1 from Saved").click();
+    await button(page, "Remove Kitchen 1 from Saved").dblclick();
     await expect(button(page, "Save Kitchen 1")).toBeVisible();
     await expect.poll(() => held.length).toBe(1);
     await held[0].abort();

@@ -110,7 +110,7 @@ test("a manager edits a day, closes and reopens it, and hands it back to the pat
     await expect(text(page, "Stopped")).toBeVisible();
     expect(await onSale()).toEqual([6]);
 
-    await button(page, "Close this date").click();
+    await button(page, "Close this date").dblclick();
     await expect(row(page, "Mori Sat 9 Jan 18:00 4 people")).toBeVisible();
     expect(await onSale()).toEqual([]);
     await expectAccessible(page);

@@ -6,7 +6,7 @@ import Touchable from "../Touchable/Touchable";
 import { styles } from "./styles";
 
 const End = ({ icon, ...props }) => (
-    <Touchable style={[styles.end, props.disabled && styles.disabled]} {...props}>
+    <Touchable repeats style={[styles.end, props.disabled && styles.disabled]} {...props}>
         <Icon name={icon} tone={props.disabled ? "muted" : "white"} />
     </Touchable>
 );

@@ -17,6 +17,7 @@ const DayBar = ({ date, today, onChange }) => {
     const arrow = (icon, label, days) => (
         <RoundButton
             on="card"
+            repeats
             icon={icon}
             label={label}
             onPress={() => onChange(addDays(date, days))}

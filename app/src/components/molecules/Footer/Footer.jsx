@@ -1,6 +1,5 @@
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import DoubleTapGuard from "../../atoms/DoubleTapGuard/DoubleTapGuard";
 import Stack from "../../atoms/Stack/Stack";
 import { styles } from "./styles";
 
@@ -12,11 +11,9 @@ const Footer = ({ children, onLayout }) => {
             offset={{ opened: bottom }}
             style={[styles.bar, { paddingBottom: bottom }]}
         >
-            <DoubleTapGuard>
-                <Stack gap={8} style={styles.content} onLayout={onLayout}>
-                    {children}
-                </Stack>
-            </DoubleTapGuard>
+            <Stack gap={8} style={styles.content} onLayout={onLayout}>
+                {children}
+            </Stack>
         </KeyboardStickyView>
     );
 };

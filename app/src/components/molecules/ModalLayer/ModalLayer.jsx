@@ -4,7 +4,7 @@ import { Modal } from "react-native";
 import { Portal } from "react-native-paper";
 import Stack from "../../atoms/Stack/Stack";
 
-// A native modal covers the whole app, so it repeats what must stay on top: the toasts.
+// A native modal covers the whole app, so it repeats what must stay on top, such as the toasts.
 export const OnTopContext = createContext(null);
 
 const CoverContext = createContext(null);

@@ -23,6 +23,7 @@ const MonthGrid = ({ month, min, max, onMonthChange, renderDay }) => {
             <Row>
                 <RoundButton
                     on="card"
+                    repeats
                     icon="chevron-back"
                     label={t("common.previousMonth")}
                     disabled={min >= first}
@@ -33,6 +34,7 @@ const MonthGrid = ({ month, min, max, onMonthChange, renderDay }) => {
                 </Text>
                 <RoundButton
                     on="card"
+                    repeats
                     icon="chevron-forward"
                     label={t("common.nextMonth")}
                     disabled={max <= dates.at(-1)}

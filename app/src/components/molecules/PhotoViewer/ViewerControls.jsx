@@ -11,6 +11,7 @@ const ViewerControls = ({ index, count, kind, onIndex, onRetry, onClose }) => {
     const { top, bottom } = useSafeAreaInsets();
     const step = (icon, label, to) => (
         <RoundButton
+            repeats
             icon={icon}
             label={label}
             disabled={to < 0 || to >= count}

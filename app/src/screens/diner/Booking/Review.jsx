@@ -3,7 +3,6 @@ import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardEvents } from "react-native-keyboard-controller";
 import Button from "../../../components/atoms/Button/Button";
-import DoubleTapGuard from "../../../components/atoms/DoubleTapGuard/DoubleTapGuard";
 import BookingFacts from "../../../components/molecules/BookingFacts/BookingFacts";
 import CancelTerms from "../../../components/molecules/CancelTerms/CancelTerms";
 import ErrorNotice from "../../../components/molecules/ErrorNotice/ErrorNotice";
@@ -54,9 +53,7 @@ const Review = ({ restaurant, draft, slotsQuery, book, onMove, onClose }) => {
             {isTimeLost ? (
                 <OtherTimes query={slotsQuery} draft={draft} onChoose={onMove} onClose={onClose} />
             ) : (
-                <DoubleTapGuard>
-                    <Button title={t(`booking.${stage}.send`)} busy={busy} onPress={submit} />
-                </DoubleTapGuard>
+                <Button title={t(`booking.${stage}.send`)} busy={busy} onPress={submit} />
             )}
         </>
     );
