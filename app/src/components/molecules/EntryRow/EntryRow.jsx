@@ -22,6 +22,7 @@ const EntryRow = ({ q, genre, place, restaurant, onPress }) => {
         <SettingsRow
             picture={<Photo path={cover?.cardUrl} style={styles.thumbnail} />}
             title={format.name(restaurant)}
+            titleLines={2}
             subtitle={dotted(
                 format.genres(genres.slice(0, 2)),
                 nearestStation && format.name(nearestStation),

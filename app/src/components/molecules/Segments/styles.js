@@ -10,7 +10,9 @@ export const styles = StyleSheet.create({
     },
     tabs: { ...narrowColumn, paddingHorizontal: 8 },
     tab: {
-        flex: 1,
+        flexGrow: 1,
+        flexShrink: 1,
+        paddingHorizontal: 4,
         minHeight: 46,
         justifyContent: "center",
         paddingTop: 3,

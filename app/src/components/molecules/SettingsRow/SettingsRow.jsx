@@ -7,13 +7,27 @@ import Touchable from "../../atoms/Touchable/Touchable";
 import { styles } from "./styles";
 
 // Ends in a blue `figure`, a control given as its child, and a chevron when it can be pressed.
-const SettingsRow = ({ icon, picture, tone, title, subtitle, figure, children, ...props }) => {
+const SettingsRow = ({
+    icon,
+    picture,
+    tone,
+    title,
+    titleLines,
+    subtitle,
+    figure,
+    children,
+    ...props
+}) => {
     const Surface = props.onPress ? Touchable : View;
     return (
         <Surface style={styles.row} {...props}>
             {icon ? <IconTile icon={icon} tone={tone} /> : picture}
             <Stack gap={0} fill>
-                <Text variant="strong" tone={tone === "danger" ? tone : undefined}>
+                <Text
+                    variant="strong"
+                    numberOfLines={titleLines}
+                    tone={tone === "danger" ? tone : undefined}
+                >
                     {title}
                 </Text>
                 {!!subtitle && <Text variant="caption">{subtitle}</Text>}
