@@ -18,10 +18,17 @@ export const searchableText = (fields) =>
         .map((field) => foldTyped(field).replace(/・| (?=[^ -~])|(?<=[^ -~]) /g, ""))
         .join("\n");
 
-// "Shinjuku Station" asks for Shinjuku, not for the word "station".
+// 銀座の寿司 is two words. With a single character on either side it is a name, like 丸の内.
+const PARTICLE = /(?<=[\p{sc=Han}ァ-ー]{2})(?:の?(?:近く|周辺))?[ので](?=[\p{sc=Han}ァ-ー]{2})/gu;
+
+// "Ramen near Shinjuku Station" asks for ramen and Shinjuku.
+const FILLERS = ["station", "near", "around", "in", "at"];
+
 export const keywordsOf = (typed) => {
-    const words = foldTyped(typed).split(/[ ・]/).filter(Boolean);
-    return [...new Set(words.filter((word, index) => index === 0 || word !== "station"))];
+    const words = foldTyped(typed.normalize("NFKC").replace(PARTICLE, " "))
+        .split(/[ ・、]|,(?!\d)/)
+        .filter(Boolean);
+    return [...new Set(words.filter((word, index) => index === 0 || !FILLERS.includes(word)))];
 };
 
 const GENRE_TERMS = GENRES.map(({ slug, en, ja, aliases }) => ({

@@ -21,10 +21,15 @@ const FOUND_BY = [
         ["焼肉", "やきにく", "yakiniku", "ＹＡＫＩＮＩＫＵ", "マルヤマ", "新宿　焼肉", "飲み放題"],
     ],
     [SUSHI, ["鮨", "鮨さいとう", "市ヶ谷", "市ケ谷駅", "Ichigaya Station", "saito", "２ー１４"]],
+    [GRILL, ["新宿の焼肉", "新宿でﾔｷﾆｸ", "新宿周辺の焼肉", "新宿、焼肉"]],
+    [SUSHI, ["saito near Ichigaya", "ichigaya, saito"]],
     [NOODLES, ["ﾗｰﾒﾝ", "らーめん", "いちばん"]],
     [OLD_FORMS, ["吉田", "高崎", "髙崎", "𠮷田髙﨑店"]],
     [SIGNS, ["%", "_", '"', "*", "joe’s", "bar"]],
-    [undefined, ["焼肉 渋谷", "ま%ま", "ま_や", "まる*", "鮨 OR 焼肉", "店東京", "\\", "'; --"]],
+    [
+        undefined,
+        ["焼肉 渋谷", "炭の店", "ま%ま", "ま_や", "まる*", "鮨 OR 焼肉", "店東京", "\\", "'; --"],
+    ],
 ];
 
 test("every word must occur in the names, genres, courses, station or address", async (t) => {
