@@ -7,7 +7,7 @@ test("the toggles narrow the pins, and a pin's card leads to its times and its p
     api: { given },
     openApp,
 }) => {
-    given.slot(given.restaurant({ name: "Free Table" }), "2027-01-08 19:00");
+    given.slot(given.restaurant({ name: "Free Table", ...kmNorth(-0.4) }), "2027-01-08 19:00");
     given.restaurant({ name: "By Phone", onlineBooking: false, ...kmNorth(0.25) });
     given.restaurant({ name: "Night Bar", hours: everyDay("18:00", "02:00"), ...kmNorth(-0.25) });
     const page = await openApp("/map");
@@ -20,6 +20,8 @@ test("the toggles narrow the pins, and a pin's card leads to its times and its p
 
     await button(page, "Free Table").click();
     await expect(button(page, "Book 19:00 at Free Table")).toBeVisible();
+    // A trial click fails while the card covers the pin.
+    await button(searchMap(page), "Free Table").click({ trial: true });
     await expectAccessible(page);
     await text(card(page, "Free Table"), "Free Table").click();
     await expect(button(page, "Book a table")).toBeVisible();

@@ -2,26 +2,39 @@ import { empty, scenesOf, tap, type } from "./writing.js";
 
 const as = "diner";
 
+const breakMap = ({ page }) =>
+    page.route("**/basemap-*.js", (route) => route.abort(), { times: 1 });
+
 export default [
     scenesOf("Home", { as, path: "/" }, { empty }),
     scenesOf(
         "Search",
         { as, path: "/search", steps: [type("search.placeholder", "su")] },
-        { blank: { steps: [] } },
+        {
+            blank: { steps: [] },
+            recent: [tap("search.searchFor"), tap("common.back"), tap("search.clearText")],
+        },
     ),
     scenesOf(
         "AreaPicker",
         { as, path: "/area?reason=denied" },
-        { empty: [type("search.areaPlaceholder", "xyzzy")] },
+        {
+            found: [type("search.areaPlaceholder", "shinjuku")],
+            empty: [type("search.areaPlaceholder", "xyzzy")],
+        },
     ),
     scenesOf("Filters", { as, path: "/filters", loads: false }),
     scenesOf(
         "Results",
         { as, path: "/results" },
         {
+            area: [tap(/^(Area: |エリア：)/)],
+            party: [tap(/^(Party size: |人数：)/)],
+            budget: [tap("search.budget")],
             genre: [tap("search.genre")],
             when: [tap("search.date")],
             sort: [tap("search.sorts.distance")],
+            mapFailed: [breakMap, tap("map.showMap")],
             bookNow: { path: "/", steps: [tap("common.bookNow")] },
             noMatch: {
                 path: "/search",

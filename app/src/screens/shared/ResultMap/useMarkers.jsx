@@ -21,7 +21,7 @@ const GENRE_ICONS = {
 
 const SPOT_MARKS = { here: <HereMark />, pin: <PinMark /> };
 
-export const useMarkers = ({ found, place, chosen, choose, openCluster }) => {
+export const useMarkers = ({ found, place, chosen, openPin, openCluster }) => {
     const { t } = useTranslation();
     const format = useFormat();
     const { pins = [], clusters = [] } = found.data ?? {};
@@ -35,7 +35,7 @@ export const useMarkers = ({ found, place, chosen, choose, openCluster }) => {
             label: format.name(pin),
             view: <IconMark icon={icon} tone={isChosen ? "title" : "action"} large={isChosen} />,
             layer: isChosen ? 2 : 1,
-            onPress: () => choose(pin),
+            onPress: () => openPin(pin),
         };
     };
 

@@ -20,6 +20,9 @@ const NEIGHBOURHOOD_METERS = 500;
 // A view of this reach parts any restaurants that the server does not call one spot.
 const CLOSEST_METERS = 20;
 
+// The share of the map's height that a pin's card can cover on a small phone.
+const CARD_SHARE = 0.65;
+
 const frameOf = ({ north, south, east, west }) =>
     boundsAround(
         [
@@ -69,6 +72,14 @@ export const useResultMap = (zoom) => {
         listed,
         list,
         locating,
+        openPin: (pin) => {
+            choose(pin);
+            const { north, south, east, west } = view.bounds;
+            const covered = south + CARD_SHARE * (north - south) - pin.lat;
+            // A frame cannot span the date line.
+            if (covered > 0 && west < east)
+                show({ north: north - covered, south: south - covered, east, west });
+        },
         openCluster: ({ bounds, sameSpot }) => {
             choose(null);
             const closer = frameOf(bounds);
