@@ -12,9 +12,9 @@ export const choice = (page, name) => page.getByRole("radio", { name });
 
 export const review = (page) => page.getByRole("dialog", { name: "Review booking" });
 
-export const reviewAndSend = async (page, title = "Confirm") => {
+export const reviewAndSend = async (page) => {
     await button(page, "Review booking").click();
-    await button(page, title).click();
+    await button(page, "Confirm").click();
 };
 
 // Restarts the app with timers that `pollUntil` and `page.clock` can move on.

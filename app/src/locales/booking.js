@@ -7,7 +7,7 @@ export const en = {
     days: { open: "Available", closed: "Closed", full: "Full", noSlots: "No times" },
     noRoom: {
         closed: "Closed on this day",
-        full: "No table for {{party}} on this day",
+        full: "No table for {{party}}",
         noSlots: "No times to book online on this day",
     },
     upTo: "Up to {{seats}}",
@@ -145,7 +145,7 @@ export const ja = {
     upTo: "{{seats}}名まで",
     noRoom: {
         closed: "この日は休業日です",
-        full: "この日は{{party}}の空席がありません",
+        full: "{{party}}の空席がありません",
         noSlots: "この日はネット予約できる時間がありません",
     },
     tryDate: "{{date}}の空席を見る",
