@@ -19,9 +19,12 @@ test("a report's draft survives a restart, and is published once though the repl
     await expect(text(page, "Use at least 100 characters")).toBeVisible();
 
     await button(page, "Choose a restaurant").click();
-    await field(page, "Name, station or genre").fill("sushi");
+    const search = field(page, "Name, station or genre");
+    await search.fill("sushi");
     await expect(text(page, "No restaurant matches")).toBeVisible();
-    await field(page, "Name, station or genre").fill("ﾗｰﾒﾝ");
+    // The sheet stays tall, so its field does not move as the matches change.
+    await expect.poll(async () => (await search.boundingBox()).y).toBeLessThan(150);
+    await search.fill("ﾗｰﾒﾝ");
     await row(page, "ラーメン空").click();
     await button(page, "Visit date: 8 Jan 2027").click();
     await expect(choice(page, /^9 Jan/)).toBeDisabled();
@@ -29,7 +32,7 @@ test("a report's draft survives a restart, and is published once though the repl
     await field(page, "Title").fill("Worth the queue");
     await field(page, "Report").fill("𠮷".repeat(100));
     await pickPhotos(page, [Buffer.from("not a picture")]);
-    await expect(button(page, "Retry or remove the failed photos")).toBeDisabled();
+    await expect(button(page, "Retry or remove failed photos")).toBeDisabled();
     await button(page, "Leave this photo out").click();
     await pickPhotos(page, Array(11).fill(await jpeg(40, 30)));
     await expect(text(page, "10 / 10")).toBeVisible();
@@ -56,7 +59,7 @@ test("a report's draft survives a restart, and is published once though the repl
     expect(reports[0].photos).toHaveLength(9);
 });
 
-test("a draft stays with its account and its restaurant, and a hidden report says why", async ({
+test("a draft stays with its account and its restaurant, and an unseen report says why", async ({
     api,
     openApp,
 }) => {
@@ -65,6 +68,7 @@ test("a draft stays with its account and its restaurant, and a hidden report say
     const [author, other] = [given.user({ role: "reporter" }), given.user({ role: "reporter" })];
     const hidden = { status: "hidden", moderationReason: "Names a member of staff." };
     givenReports(api, sora, 1, { reporterId: other.id, ...hidden });
+    givenReports(api, given.restaurant({ status: "hidden" }), 1, { reporterId: other.id });
     const page = await openApp(`/reports/new?restaurantId=${sora.id}`, { as: author });
     const switchTo = async (account) => {
         await page.goto("/account");
@@ -80,9 +84,11 @@ test("a draft stays with its account and its restaurant, and a hidden report say
     await switchTo(other);
     await expect(text(page, "Hidden")).toBeVisible();
     await expect(text(page, "Names a member of staff.")).toBeVisible();
+    await expect(text(page, "Not shown")).toBeVisible();
     await expect(text(page, "Half a thought")).toBeHidden();
     await switchTo(author);
     await expect(text(page, "Half a thought")).toBeVisible();
+    await expect(text(page, "Sora · No text yet")).toBeVisible();
 
     await page.goto(`/reports/new?restaurantId=${umi.id}`);
     await expect(text(page, "This draft is not about Umi.")).toBeVisible();

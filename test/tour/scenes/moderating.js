@@ -29,6 +29,10 @@ export default [
         { as: "reporter", path: "/reports/new?restaurantId=1" },
         {
             choose: { path: "/reports/new", steps: [tap("reports.choose")] },
+            noMatch: {
+                path: "/reports/new",
+                steps: [tap("reports.choose"), type("reports.searchBy", "zzz")],
+            },
             mistakes: [tap("reports.publish")],
             discard: [typeTitle, tap("reports.discard")],
             refused: [pickPhotoAndTextFile],
@@ -75,6 +79,7 @@ export default [
         { as, path: "/admin/accounts/1" },
         {
             suspend: [tap("admin.suspend.verb")],
+            suspendManager: { path: "/admin/accounts/2", steps: [tap("admin.suspend.verb")] },
             bookings: [tap("admin.tabs.bookings")],
             points: [tap("admin.tabs.points")],
             vouchers: [tap("admin.tabs.vouchers")],

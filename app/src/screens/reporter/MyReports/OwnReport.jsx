@@ -14,6 +14,7 @@ import { useFormat } from "../../../utils/useFormat";
 const PILLS = {
     published: { tone: "success", icon: "checkmark" },
     hidden: { tone: "danger", icon: "eye-off" },
+    unlisted: { tone: "pending", icon: "pause" },
 };
 
 const OwnReport = ({ report }) => {
@@ -21,6 +22,8 @@ const OwnReport = ({ report }) => {
     const navigation = useNavigation();
     const format = useFormat();
     const { restaurantId, restaurant, status, moderationReason, visitDate } = report;
+    const isListed = restaurant.status === "live";
+    const standing = status === "published" && !isListed ? "unlisted" : status;
     const header = (
         <Row align="flex-start">
             <Stack gap={0} fill>
@@ -31,21 +34,20 @@ const OwnReport = ({ report }) => {
                     {t("restaurant.reports.visited", { date: format.fullDate(visitDate) })}
                 </Text>
             </Stack>
-            <Tag solid title={t(`reports.statuses.${status}`)} {...PILLS[status]} />
+            <Tag solid title={t(`reports.statuses.${standing}`)} {...PILLS[standing]} />
         </Row>
     );
     return (
         <ReportCard report={report} header={header}>
             <HiddenNotice item={{ hidden: status === "hidden", moderationReason }} />
-            {restaurant.status === "live" ? (
+            {standing === "unlisted" && <Notice tone="pending" message={t("reports.unlisted")} />}
+            {isListed && (
                 <Button
                     kind="outline"
                     small
                     title={t("reports.seeRestaurant")}
                     onPress={() => navigation.navigate("Restaurant", { restaurantId })}
                 />
-            ) : (
-                <Notice tone="pending" message={t("reports.unlisted")} />
             )}
         </ReportCard>
     );

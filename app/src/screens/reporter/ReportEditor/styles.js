@@ -8,8 +8,6 @@ const centred = { alignItems: "center", justifyContent: "center" };
 export const styles = StyleSheet.create({
     box: { borderWidth: 1, borderRadius: radius.control, borderColor: palette.inputBorder },
     wrong: { borderColor: palette.danger },
-    // Keeps the sheet from jumping as the matches change.
-    results: { minHeight: 320 },
     grid: { flexDirection: "row", flexWrap: "wrap", margin: -HALF_GAP },
     cell: { width: "33.33%", aspectRatio: 1, padding: HALF_GAP },
     tile: { flex: 1, borderRadius: radius.control, overflow: "hidden" },
