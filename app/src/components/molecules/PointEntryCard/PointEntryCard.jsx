@@ -13,6 +13,7 @@ const PointEntryCard = ({ entry: { delta, restaurant, createdAt } }) => {
         <Card flush>
             <SettingsRow
                 {...look}
+                titleLines={2}
                 subtitle={format.dateOf(createdAt)}
                 figure={`${delta > 0 ? "+" : "−"}${Math.abs(delta)}`}
             />

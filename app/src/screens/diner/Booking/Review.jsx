@@ -45,7 +45,7 @@ const Review = ({ restaurant, draft, slotsQuery, book, onMove, onClose }) => {
     const stage = restaurant.instantBooking ? "instant" : "request";
     // Warnings go above the details, where they cannot be scrolled past unseen.
     const startsSoon = now > cancelDeadline(draft.start);
-    const cancelTerms = <CancelTerms start={draft.start} now={now} stage={stage} />;
+    const cancelTerms = !isTimeLost && <CancelTerms start={draft.start} now={now} stage={stage} />;
 
     const footer = (
         <>
@@ -79,13 +79,15 @@ const Review = ({ restaurant, draft, slotsQuery, book, onMove, onClose }) => {
             ))}
             {startsSoon && cancelTerms}
             <BookingFacts title={format.name(restaurant)} booking={draft} />
-            <Notice
-                icon={restaurant.instantBooking ? "flash" : "hourglass-outline"}
-                title={t(`booking.${stage}.title`)}
-                message={t(`booking.${stage}.message`, {
-                    time: visitTime(answerDeadline(draft.start, now)),
-                })}
-            />
+            {!isTimeLost && (
+                <Notice
+                    icon={restaurant.instantBooking ? "flash" : "hourglass-outline"}
+                    title={t(`booking.${stage}.title`)}
+                    message={t(`booking.${stage}.message`, {
+                        time: visitTime(answerDeadline(draft.start, now)),
+                    })}
+                />
+            )}
             {!startsSoon && cancelTerms}
             {asksForPhone && <PhoneField control={control} hint={t("booking.phoneHint")} />}
         </Sheet>
