@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { disconnect } from "../support/browser.js";
 import { createPhone, watchForFaults } from "../support/webApp.js";
-import { LARGE_TEXT } from "./largeText.js";
+import { enlargeText } from "./largeText.js";
 
 export const SIZES = {
     phone: { width: 390, height: 844 },
@@ -94,6 +94,7 @@ export const createGuide = ({ browser, webApp, servers }) => {
         const page = await context.newPage();
         page.setDefaultTimeout(15_000);
         await page.addInitScript(forgetLastScene);
+        if (large) await page.addInitScript(enlargeText);
         phone = {
             kind,
             context,
@@ -111,7 +112,6 @@ export const createGuide = ({ browser, webApp, servers }) => {
             await takePhone(scene);
             await phone.page.setViewportSize(size);
             await phone.page.goto(scene.path);
-            if (scene.large) await phone.page.addStyleTag({ content: LARGE_TEXT });
             await phone.settle();
             // The app answers a link that it does not know with Home.
             assert.equal(new URL(phone.page.url()).pathname, scene.path.split("?")[0]);
