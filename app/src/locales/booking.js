@@ -179,7 +179,7 @@ export const ja = {
     },
     phoneOnly: "このお店は電話予約のみです",
     phoneOnlyMessage: "お電話でご予約ください。\n電話予約はポイントの対象外です。",
-    notLive: "このお店は予約を受け付けていません",
+    notLive: "予約の受付を停止しています",
     notLiveMessage: "すでにお持ちの予約は、予約一覧から確認できます。",
     alreadyHere: "このお店に予約があります",
     view: "確認",

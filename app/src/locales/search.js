@@ -153,7 +153,7 @@ export const ja = {
     pickInstead: "駅やエリアを選んでください。",
     settings: "設定",
     reasons: {
-        denied: "位置情報の利用が許可されていません",
+        denied: "位置情報の許可が必要です",
         off: "位置情報がオフになっています",
         noFix: "現在地を取得できませんでした",
         abroad: "現在地が日本国外のようです",

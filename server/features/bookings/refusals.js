@@ -29,7 +29,7 @@ export const NOT_BOOKABLE = {
     }),
     slotTaken: refusal(409, "slotTaken", {
         en: "That slot was just taken",
-        ja: "この時間はたった今満席になりました",
+        ja: "たった今、満席になりました",
     }),
 };
 
