@@ -22,7 +22,7 @@ export const en = {
     openRoute: "Open the Access map",
     from: "From {{station}} Station",
     walk: "{{minutes}} min walk",
-    addressHint: "Show it to a taxi driver, or paste it into a map app.",
+    addressHint: "For a taxi driver, or a map app.",
     copyAddress: "Copy the address",
     addressCopied: "Address copied",
 
@@ -55,7 +55,7 @@ export const ja = {
     openRoute: "アクセスマップを開く",
     from: "{{station}}駅から",
     walk: "徒歩{{minutes}}分",
-    addressHint: "タクシーで見せたり、地図アプリに貼り付けたりできます。",
+    addressHint: "タクシーや地図アプリで使えます。",
     copyAddress: "住所をコピー",
     addressCopied: "住所をコピーしました",
 

@@ -62,7 +62,7 @@ export const en = {
         visited: "Visited {{date}}",
         read: "Read more",
         none: "No reports yet",
-        noneMessage: "Our food reporters have not written about this restaurant so far.",
+        noneMessage: "No food reporter has been here yet. Please look again later.",
     },
     saved: {
         none: "Nothing saved yet",

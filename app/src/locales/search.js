@@ -16,7 +16,7 @@ export const en = {
     quoted: "“{{q}}”",
 
     searchFor: "Search for “{{q}}”",
-    searchForHint: "In names, dishes and addresses, nearest first",
+    searchForHint: "In names, dishes and addresses",
     recent: "Recent searches",
     clearRecent: "Clear recent searches",
     places: "Stations and areas",
@@ -133,7 +133,7 @@ export const ja = {
     quoted: "「{{q}}」",
 
     searchFor: "「{{q}}」で検索",
-    searchForHint: "店名・料理・住所から、近い順に探します",
+    searchForHint: "店名・料理・住所から探します",
     recent: "最近の検索",
     clearRecent: "最近の検索をクリア",
     places: "駅・エリア",
@@ -146,7 +146,7 @@ export const ja = {
     useLocation: "現在地から探す",
     popularAreas: "人気のエリア",
     noPlaces: "駅・エリアが見つかりません",
-    noPlacesMessage: "漢字・かな・ローマ字や、近くの駅名でお試しください。",
+    noPlacesMessage: "漢字・かな・ローマ字や、\n近くの駅名でお試しください。",
     spots: { here: "現在地", pin: "ピンの位置" },
     station: "{{name}}駅",
     stationCredit: "駅情報: 駅データ.jp",

@@ -5,13 +5,14 @@ import Skeleton from "../../atoms/Skeleton/Skeleton";
 import Stack from "../../atoms/Stack/Stack";
 import { styles } from "./styles";
 
-const LoadingCards = ({ count = 3, photo, wide, style }) => {
+// `flush` is for use inside a page or sheet, which has its own margins.
+const LoadingCards = ({ count = 3, photo, wide, flush }) => {
     const { t } = useTranslation();
     return (
         <Stack
             role="progressbar"
             aria-label={t("common.loading")}
-            style={[wide ? wideColumn : narrowColumn, styles.list, style]}
+            style={[wide ? wideColumn : narrowColumn, styles.list, !flush && styles.padded]}
         >
             {Array.from({ length: count }, (_, index) => (
                 <Card key={index}>

@@ -21,7 +21,7 @@ const ReportCard = ({
     const { t } = useTranslation();
     const format = useFormat();
     const [isOpen, setOpen] = useState(false);
-    const heading = (
+    const heading = (titleLines) => (
         <>
             {header ?? (
                 <Row>
@@ -36,13 +36,15 @@ const ReportCard = ({
                     </Stack>
                 </Row>
             )}
-            <Text variant="title">{title}</Text>
+            <Text variant="title" numberOfLines={titleLines}>
+                {title}
+            </Text>
         </>
     );
     return (
         <Card>
             <Touchable onPress={() => setOpen(true)} style={styles.opening}>
-                {heading}
+                {heading(2)}
                 <Text numberOfLines={3}>{body.replace(/\s+/g, " ")}</Text>
                 <Text variant="tag" tone="action">
                     {t("restaurant.reports.read")}
@@ -53,7 +55,7 @@ const ReportCard = ({
             {isOpen && (
                 <Sheet title={t("restaurant.reports.one")} onClose={() => setOpen(false)}>
                     <Card>
-                        {heading}
+                        {heading()}
                         <Text selectable style={styles.body}>
                             {body}
                         </Text>

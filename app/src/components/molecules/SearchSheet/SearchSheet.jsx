@@ -1,7 +1,7 @@
 import { useLayout } from "../../../theme";
-import Skeleton from "../../atoms/Skeleton/Skeleton";
 import Stack from "../../atoms/Stack/Stack";
 import EmptyState from "../EmptyState/EmptyState";
+import LoadingCards from "../LoadingCards/LoadingCards";
 import QueryView from "../QueryView/QueryView";
 import SearchField from "../SearchField/SearchField";
 import SectionCard from "../SectionCard/SectionCard";
@@ -13,7 +13,7 @@ const SearchSheet = ({ field, query, renderItem, empty, children, ...sheet }) =>
         <SearchField autoFocus {...field} />
         {/* Tall whatever is found, so that the field stays put while typing. */}
         <Stack style={{ minHeight: useLayout().height }}>
-            <QueryView query={query} loading={<Skeleton height={220} />}>
+            <QueryView query={query} loading={<LoadingCards count={2} flush />}>
                 {({ items }) =>
                     items.length > 0 ? (
                         <SectionCard>{items.map(renderItem)}</SectionCard>

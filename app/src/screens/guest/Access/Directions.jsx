@@ -44,7 +44,7 @@ const Directions = ({ restaurant }) => {
             )}
             <Card barred>
                 <Stack gap={2}>
-                    <Text variant="strong" selectable>
+                    <Text variant="strong" numberOfLines={2} selectable>
                         {dotted(format.name(restaurant), format.otherName(restaurant))}
                     </Text>
                     <Text variant="header" selectable>

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import Skeleton from "../../../components/atoms/Skeleton/Skeleton";
 import Spinner from "../../../components/atoms/Spinner/Spinner";
 import Text from "../../../components/atoms/Text/Text";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
+import LoadingCards from "../../../components/molecules/LoadingCards/LoadingCards";
 import Notice from "../../../components/molecules/Notice/Notice";
 import PlaceRow from "../../../components/molecules/PlaceRow/PlaceRow";
 import QueryView from "../../../components/molecules/QueryView/QueryView";
@@ -29,6 +29,9 @@ const AreaPicker = ({ route }) => {
                     <PlaceRow key={place.id} place={place} onPress={() => pick(place)} />
                 ))}
             </SectionCard>
+            <Text variant="caption" centred>
+                {t("search.stationCredit")}
+            </Text>
         </Section>
     );
 
@@ -65,7 +68,7 @@ const AreaPicker = ({ route }) => {
                     </Section>
                 </>
             )}
-            <QueryView query={places} loading={<Skeleton height={220} />}>
+            <QueryView query={places} loading={<LoadingCards count={2} flush />}>
                 {({ items }) => {
                     if (q === "") {
                         const others = items.filter(({ id }) => id !== lastArea.id);
@@ -82,9 +85,6 @@ const AreaPicker = ({ route }) => {
                     );
                 }}
             </QueryView>
-            <Text variant="caption" centred>
-                {t("search.stationCredit")}
-            </Text>
         </SearchScreen>
     );
 };

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import ErrorNotice from "../../../components/molecules/ErrorNotice/ErrorNotice";
+import LoadingCards from "../../../components/molecules/LoadingCards/LoadingCards";
 import SearchScreen from "../../../components/molecules/SearchScreen/SearchScreen";
 import Section from "../../../components/molecules/Section/Section";
 import SectionCard from "../../../components/molecules/SectionCard/SectionCard";
@@ -32,6 +33,7 @@ const Search = () => {
                 </SectionCard>
             )}
             <ErrorNotice error={source.error} onRetry={source.refetch} />
+            {source.isLoading && <LoadingCards count={2} flush />}
             {groups.map(([name, entries]) => (
                 <Section
                     key={name}
