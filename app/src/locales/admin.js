@@ -215,7 +215,7 @@ export const ja = {
         done: "「{{name}}」の申請を却下しました",
     },
     hide: {
-        verb: "非表示",
+        verb: "非表示にする",
         question: "「{{name}}」を\n非表示にしますか？",
         effect: "お客様に表示されなくなります。\n再表示は管理者だけが行えます。",
         effect_restaurants: "検索や予約ができなくなります。\n受付済みの予約は残ります。",
@@ -226,7 +226,7 @@ export const ja = {
         done: "「{{name}}」を非表示にしました",
     },
     unhide: {
-        verb: "再表示",
+        verb: "再表示する",
         question: "「{{name}}」を\n再表示しますか？",
         effect: "すぐに元の場所へ表示されます。",
         done: "「{{name}}」を再表示しました",
