@@ -15,6 +15,8 @@ export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 // The parts of one line of details; missing ones drop out.
 export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
 
+export const lines = (...parts) => parts.filter(Boolean).join("\n");
+
 const { format: number } = new Intl.NumberFormat("en-US");
 
 // Dates are "YYYY-MM-DD", and instants the API's ISO strings, always shown in Japan time.

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import ChoiceRow from "../../../components/molecules/ChoiceRow/ChoiceRow";
 import SettingsRow from "../../../components/molecules/SettingsRow/SettingsRow";
 import Sheet from "../../../components/molecules/Sheet/Sheet";
-import { useFormat } from "../../../utils/useFormat";
+import { lines, useFormat } from "../../../utils/useFormat";
 
 const CouponChoice = ({ coupons, attached, visit, onChoose }) => {
     const { t } = useTranslation();
@@ -19,9 +19,7 @@ const CouponChoice = ({ coupons, attached, visit, onChoose }) => {
                   to: format.fullDate(coupon.validTo),
               });
     const termsOf = ({ mustMentionAtBooking, conditions }) =>
-        [mustMentionAtBooking && t("restaurant.coupon.attach"), conditions]
-            .filter(Boolean)
-            .join("\n");
+        lines(mustMentionAtBooking && t("restaurant.coupon.attach"), conditions);
     const choose = (id) => {
         setChoosing(false);
         onChoose(id);

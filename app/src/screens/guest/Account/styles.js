@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { TOUCH_TARGET } from "../../../theme";
 
 export const styles = StyleSheet.create({
     greeting: { flexDirection: "row", alignItems: "center", gap: 12, padding: 16 },
@@ -8,5 +9,5 @@ export const styles = StyleSheet.create({
     wayIn: { flexGrow: 1, minWidth: "48%" },
     name: { flexShrink: 1 },
     languageRow: { paddingHorizontal: 14, paddingVertical: 5, rowGap: 0 },
-    languageLabel: { minHeight: 44, flexGrow: 1 },
+    languageLabel: { minHeight: TOUCH_TARGET, flexGrow: 1 },
 });

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import Notice from "../../../components/molecules/Notice/Notice";
-
-const lines = (...parts) => parts.filter(Boolean).join("\n");
+import { lines } from "../../../utils/useFormat";
 
 // Where the restaurant stands with the admins, and what its manager can do about it.
 const StatusNotice = ({ listing: { status, moderationReason, approvalNeeded, supportEmail } }) => {
